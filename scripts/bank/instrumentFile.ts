@@ -10,6 +10,7 @@
 
 export const BANK_SAMPLE_RATE = 44100;
 
+const FULL_SCALE = 32768;
 const MAGIC = 'LRSB';
 const VERSION = 1;
 const HEADER_BYTE_COUNT = 16;
@@ -20,6 +21,29 @@ export interface BankSample {
   readonly id: string;
   readonly frames: Int16Array;
   readonly isExemptFromStealing: boolean;
+}
+
+export function getFrameCount(seconds: number): number {
+  return Math.round(seconds * BANK_SAMPLE_RATE);
+}
+
+/** Converts 16-bit frames to the range -1 to 1. */
+export function convertToFloat(pcm: Int16Array): Float32Array {
+  const frames = new Float32Array(pcm.length);
+  for (let index = 0; index < frames.length; index++) {
+    frames[index] = pcm[index] / FULL_SCALE;
+  }
+  return frames;
+}
+
+/** Converts frames strictly between -1 and 1 to 16 bits. */
+export function convertToPcm(frames: Float32Array): Int16Array {
+  const { round } = Math;
+  const pcm = new Int16Array(frames.length);
+  for (let index = 0; index < frames.length; index++) {
+    pcm[index] = round(frames[index] * FULL_SCALE);
+  }
+  return pcm;
 }
 
 export function getInstrumentFileName(instrument: string): string {
@@ -49,4 +73,21 @@ export function encodeInstrumentFile(samples: readonly BankSample[]): Uint8Array
     byteOffset += sample.frames.byteLength;
   });
   return bytes;
+}
+
+export function decodeInstrumentFile(bytes: Uint8Array): BankSample[] {
+  const { buffer } = new Uint8Array(bytes);
+  const view = new DataView(buffer);
+  return Array.from({ length: view.getUint32(12, true) }, (_, index) => {
+    const entryOffset = HEADER_BYTE_COUNT + index * ENTRY_BYTE_COUNT;
+    const paddedId = new TextDecoder().decode(new Uint8Array(buffer, entryOffset, ID_BYTE_COUNT));
+    const byteOffset = view.getUint32(entryOffset + ID_BYTE_COUNT, true);
+    const frameCount = view.getUint32(entryOffset + ID_BYTE_COUNT + 4, true);
+    const flags = view.getUint32(entryOffset + ID_BYTE_COUNT + 8, true);
+    return {
+      id: paddedId.split('\0')[0],
+      frames: new Int16Array(buffer, byteOffset, frameCount),
+      isExemptFromStealing: (flags & 1) === 1,
+    };
+  });
 }
