@@ -1,14 +1,20 @@
-import { BANK_SAMPLE_RATE, encodeInstrumentFile } from '../../scripts/bank/instrumentFile';
+import { createBankSample } from '../../scripts/bank/bankSample';
+import {
+  BANK_SAMPLE_RATE,
+  encodeInstrumentFile,
+  getFrameCount,
+} from '../../scripts/bank/instrumentFile';
 import type { InstrumentId } from '../../src/modules/instruments/instruments';
 import { SAMPLES, type Sample } from '../../src/modules/instruments/samples';
+import type { SampleBank } from './sampleBank';
 
-const PEAK_AMPLITUDE = 0.2 * 32767;
+const PEAK_AMPLITUDE = 0.2;
 
 /** Returns a decaying sine at the sample's measured pitch, with the sample's length. */
-function synthesizeTone(sample: Sample): Int16Array {
+function synthesizeTone(sample: Sample): Float32Array {
   const frequencyHz = sample.measuredHz ?? 70 + 35 * sample.degree;
   const radiansPerFrame = (2 * Math.PI * frequencyHz) / BANK_SAMPLE_RATE;
-  const frames = new Int16Array(Math.round(sample.durationSeconds * BANK_SAMPLE_RATE));
+  const frames = new Float32Array(getFrameCount(sample.durationSeconds));
   const { sin } = Math;
   for (let index = 0; index < frames.length; index++) {
     const envelope = (1 - index / frames.length) ** 3;
@@ -20,10 +26,13 @@ function synthesizeTone(sample: Sample): Int16Array {
 /** Returns an instrument file of plain tones, for use without the recordings. */
 export async function createStandInInstrumentFile(instrument: InstrumentId): Promise<Uint8Array> {
   return encodeInstrumentFile(
-    SAMPLES.filter(sample => sample.instrument === instrument).map(sample => ({
-      id: sample.id,
-      frames: synthesizeTone(sample),
-      isExemptFromStealing: instrument === 'gongAgeng' || instrument === 'gongSuwukan',
-    })),
+    SAMPLES.filter(sample => sample.instrument === instrument).map(sample =>
+      createBankSample(sample, synthesizeTone(sample)),
+    ),
   );
 }
+
+export const STAND_IN_BANK: SampleBank = {
+  isStandIn: true,
+  readInstrumentFile: createStandInInstrumentFile,
+};
