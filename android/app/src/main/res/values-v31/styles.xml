@@ -1,0 +1,7 @@
+<resources>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenAnimatedIcon">@drawable/launch_gong</item>
+        <item name="android:windowSplashScreenBackground">@color/background</item>
+    </style>
+</resources>

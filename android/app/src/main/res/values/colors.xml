@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#13100D</color>
+    <color name="accent">#EDBB5F</color>
+</resources>
