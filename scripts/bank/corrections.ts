@@ -1,7 +1,7 @@
 import type { InstrumentId } from '../../src/modules/instruments/instruments';
 import type { Sample } from '../../src/modules/instruments/samples';
 import type { Channels } from './decode';
-import { applyFilters, designBandPass, designHighPass } from './filters';
+import { applyFilters, designBandPass, designHighPass, designHighShelf } from './filters';
 import { getFrameCount } from './instrumentFile';
 import { convertDbToGain, measureMaximumPower, measurePeak } from './loudness';
 
@@ -12,6 +12,8 @@ const RUMBLE_CUTOFF_RATIO = 0.6;
 const BASS_CUTOFF_HZ = 35;
 // Their measuredHz can be a partial above the fundamental.
 const HANGING_GONGS: readonly InstrumentId[] = ['gongAgeng', 'gongSuwukan', 'kempul'];
+
+const GONG_PARTIALS_SHELF = designHighShelf(220, Math.SQRT1_2, 9);
 
 const MAXIMUM_LEAD_IN_SECONDS = 0.5;
 const ONSET_THRESHOLD_DB = -30;
@@ -45,8 +47,13 @@ export function removeRumble(
   );
 }
 
+/** Raises the gong ageng's upper partials by 9 dB: a phone's speaker reproduces only those. */
+export function boostGongPartials(frames: Float32Array, instrument: InstrumentId): Float32Array {
+  return instrument === 'gongAgeng' ? applyFilters(frames, [GONG_PARTIALS_SHELF]) : frames;
+}
+
 /** Returns the index of the first frame above -30 dB of the peak. */
-export function findOnsetIndex(frames: Float32Array): number {
+function findOnsetIndex(frames: Float32Array): number {
   const threshold = measurePeak(frames) * convertDbToGain(ONSET_THRESHOLD_DB);
   return frames.findIndex(value => Math.abs(value) > threshold);
 }
@@ -81,5 +88,6 @@ export function correctRecording(channels: Channels, sample: Sample): Float32Arr
   const usedFrameCount = getFrameCount(MAXIMUM_LEAD_IN_SECONDS + sample.durationSeconds);
   const usedChannels = channels.map(frames => frames.subarray(0, usedFrameCount));
   const channel = selectChannel(usedChannels, sample.measuredHz);
-  return fitLength(trimLeadIn(removeRumble(channel, sample)), sample.durationSeconds);
+  const filtered = boostGongPartials(removeRumble(channel, sample), sample.instrument);
+  return fitLength(trimLeadIn(filtered), sample.durationSeconds);
 }

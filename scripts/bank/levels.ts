@@ -7,7 +7,7 @@ export const PEAK_CEILING_DBFS = -1;
 /** The loudness of each instrument's open stroke. docs/recordings.md explains the balance. */
 const OPEN_STROKE_LUFS: Record<InstrumentId, number> = {
   gongAgeng: -11,
-  gongSuwukan: -13,
+  gongSuwukan: -14,
   kempul: -17,
   kenong: -19,
   kethuk: -20,

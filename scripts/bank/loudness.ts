@@ -8,6 +8,10 @@ const K_WEIGHTING_OFFSET_DB = -0.691;
 // The ear integrates a stroke over about 200 ms. The standard's 400 ms underrates short ones.
 const WINDOW_FRAME_COUNT = getFrameCount(0.2);
 
+export function convertGainToDb(gain: number): number {
+  return 20 * Math.log10(gain);
+}
+
 export function convertDbToGain(decibels: number): number {
   return 10 ** (decibels / 20);
 }

@@ -1,7 +1,16 @@
 import FFT from 'fft.js';
 
 const SEARCH_RATIO = 2 ** (110 / 1200);
-const ZERO_PADDING_FACTOR = 4;
+const ZERO_PADDING_FACTOR = 2;
+
+// Building the tables takes longer than a transform.
+const fftsBySize = new Map<number, FFT>();
+
+function getFft(fftSize: number): FFT {
+  const fft = fftsBySize.get(fftSize) ?? new FFT(fftSize);
+  fftsBySize.set(fftSize, fft);
+  return fft;
+}
 
 function computeMagnitudeSpectrum(frames: ArrayLike<number>, fftSize: number): Float64Array {
   const { cos, hypot, PI } = Math;
@@ -10,7 +19,7 @@ function computeMagnitudeSpectrum(frames: ArrayLike<number>, fftSize: number): F
     windowed[index] = frames[index] * (0.5 - 0.5 * cos((2 * PI * index) / frames.length));
   }
   const spectrum = new Float64Array(2 * fftSize);
-  new FFT(fftSize).realTransform(spectrum, windowed);
+  getFft(fftSize).realTransform(spectrum, windowed);
   return new Float64Array(fftSize / 2).map((_, bin) =>
     hypot(spectrum[2 * bin], spectrum[2 * bin + 1]),
   );
