@@ -25,6 +25,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['build/', 'android/', 'ios/', '!.eslintrc.js'],
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
