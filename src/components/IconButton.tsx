@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Icon } from './icon';
+import { colors, MIN_TOUCH_SIZE, radii } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  icon: Icon;
+  color?: string;
+  isFilled?: boolean;
+}
+
+export function IconButton({
+  icon: ButtonIcon,
+  color = colors.text,
+  isFilled = false,
+  style,
+  ...props
+}: Props): ReactElement {
+  return (
+    <Touchable style={[styles.button, isFilled && styles.filled, style]} {...props}>
+      <ButtonIcon size={20} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  filled: { backgroundColor: colors.raised },
+});

@@ -1,0 +1,5 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+export function LibraryProvider({ children }: PropsWithChildren): ReactNode {
+  return children;
+}

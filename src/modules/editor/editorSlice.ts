@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const editorSlice = createSlice({ name: 'editor', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const librarySlice = createSlice({ name: 'library', initialState: {}, reducers: {} });

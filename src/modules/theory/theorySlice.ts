@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const theorySlice = createSlice({ name: 'theory', initialState: {}, reducers: {} });

@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Blend from 'lucide-react-native/icons/blend';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Library from 'lucide-react-native/icons/library';
+import Piano from 'lucide-react-native/icons/piano';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Icon } from '../../components/icon';
+import { Text } from '../../components/Text';
+import { colors, CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../context/LayoutProvider';
+import type { TabRoutes } from '../../context/routes';
+
+const TAB_ICONS: Record<keyof TabRoutes, Icon> = {
+  Play: Piano,
+  Kotekan: Blend,
+  Compose: Grid3x3,
+  Theory: BookOpen,
+  Library,
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { isShort } = useLayout();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? colors.accent : colors.secondaryText;
+        const TabIcon = TAB_ICONS[route.name as keyof TabRoutes];
+        const selectTab = (): void => {
+          // A nested stack listens to this event to return to its first screen.
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!isSelected) {
+            navigation.navigate(route.name);
+          }
+        };
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={route.name}
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={[styles.tab, isShort && styles.shortTab]}
+          >
+            <TabIcon size={22} color={color} strokeWidth={1.8} />
+            <Text variant="caption" color={color} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+              {route.name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  tab: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  shortTab: { flexDirection: 'row', height: MIN_TOUCH_SIZE, gap: spacing.sm },
+});
