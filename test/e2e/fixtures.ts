@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { installAudioRecorder } from './audioRecorder';
 
 /** Opens the app, and fails the test on any console error or request that leaves the preview. */
 export const test = base.extend({
@@ -17,6 +18,7 @@ export const test = base.extend({
       }
     });
 
+    await page.addInitScript(installAudioRecorder);
     await page.goto('/');
     await runTest(page);
     expect(problems).toEqual([]);
