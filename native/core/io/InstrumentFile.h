@@ -1,5 +1,6 @@
 #pragma once
 
+#include <cstdint>
 #include <string>
 #include <string_view>
 
@@ -13,5 +14,9 @@ namespace laras {
  */
 [[nodiscard]] bool mapInstrumentFile(SampleBank& bank, std::string_view instrument,
                                      const std::string& path);
+
+/** The same for a region of an open file, such as an asset in an APK. The caller closes it. */
+[[nodiscard]] bool mapInstrumentRegion(SampleBank& bank, std::string_view instrument,
+                                       int descriptor, int64_t byteOffset, size_t byteCount);
 
 }  // namespace laras
