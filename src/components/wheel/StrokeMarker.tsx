@@ -1,0 +1,18 @@
+import { memo } from 'react';
+import Svg from 'react-native-svg';
+import type { Stroke } from '../../modules/cycle/cycleShape';
+import { StrokeGlyph } from './StrokeGlyph';
+
+interface Props {
+  /** null draws an empty beat. */
+  stroke: Stroke | null;
+  size: number;
+}
+
+export const StrokeMarker = memo(function StrokeMarkerView({ stroke, size }: Props) {
+  return (
+    <Svg width={size} height={size} aria-hidden>
+      <StrokeGlyph stroke={stroke} x={size / 2} y={size / 2} size={size} />
+    </Svg>
+  );
+});

@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { getBeatStrokes, type Cycle } from '../../modules/cycle/cycleShape';
+import { colors } from '../theme';
+import { StrokeGlyph } from './StrokeGlyph';
+import { getBeatPoint, getWheelGeometry } from './wheelGeometry';
+
+interface Props {
+  cycle: Cycle;
+  size: number;
+  hasEmptyBeats: boolean;
+}
+
+/** The ring and its markers. */
+export const WheelFace = memo(function WheelFaceView({ cycle, size, hasEmptyBeats }: Props) {
+  const geometry = getWheelGeometry(size, cycle.beats);
+  const beats = getBeatStrokes(cycle)
+    .map((stroke, index) => ({ stroke, beat: index + 1 }))
+    .filter(({ stroke }) => hasEmptyBeats || stroke !== null);
+  return (
+    <Svg width={size} height={size} aria-hidden style={styles.face}>
+      <Circle
+        cx={size / 2}
+        cy={size / 2}
+        r={geometry.ringRadius}
+        fill="none"
+        stroke={colors.raised}
+        strokeWidth={geometry.ringWidth}
+      />
+      {beats.map(({ stroke, beat }) => (
+        <StrokeGlyph
+          key={beat}
+          stroke={stroke}
+          size={stroke === 'gong' ? geometry.gongSize : geometry.markerSize}
+          {...getBeatPoint(geometry, beat)}
+        />
+      ))}
+    </Svg>
+  );
+});
+
+const styles = StyleSheet.create({ face: { pointerEvents: 'none' } });

@@ -1,0 +1,121 @@
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, RadialGradient } from 'react-native-svg';
+import { usePlaybackStep, type PlaybackPosition } from '../../context/usePlaybackPosition';
+import { clamp } from '../../utils/math';
+import { renderGradientStops } from '../renderGradientStops';
+import { Text } from '../Text';
+import { colors, type GradientStops } from '../theme';
+import { Touchable } from '../Touchable';
+import { getSoundingBeat, type WheelGeometry } from './wheelGeometry';
+
+const HUB_GRADIENT: GradientStops = [
+  [0, '#4A3823'],
+  [1, '#1C140B'],
+];
+const MIN_CAPTION_RADIUS = 24;
+const MIN_ICON_RADIUS = 38;
+
+interface ReadoutProps {
+  geometry: WheelGeometry;
+  /** The sounding step. null while stopped. */
+  stepIndex: number | null;
+}
+
+function BeatReadout({ geometry, stepIndex }: ReadoutProps): ReactElement {
+  const { beatCount, hubRadius } = geometry;
+  const fontSize = clamp(hubRadius * 0.62, 15, 56);
+  const captionSize = clamp(hubRadius * 0.25, 10, 16);
+  const playingCaption = stepIndex !== null && stepIndex < 0 ? 'lead-in' : `of ${beatCount}`;
+  return (
+    <>
+      <Text
+        variant="title"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.12 }}
+      >
+        {stepIndex === null ? beatCount : getSoundingBeat(stepIndex, beatCount)}
+      </Text>
+      {hubRadius >= MIN_CAPTION_RADIUS && (
+        <Text
+          variant="control"
+          color={colors.secondaryText}
+          allowFontScaling={false}
+          style={{ fontSize: captionSize, lineHeight: captionSize * 1.2 }}
+        >
+          {stepIndex === null ? 'beats' : playingCaption}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function LiveBeatReadout(props: {
+  geometry: WheelGeometry;
+  position: PlaybackPosition;
+}): ReactElement {
+  return <BeatReadout geometry={props.geometry} stepIndex={usePlaybackStep(props.position)} />;
+}
+
+interface Props {
+  geometry: WheelGeometry;
+  position?: PlaybackPosition;
+  onPress?: () => void;
+}
+
+/** The centre of the wheel: the sounding beat, or the beat count while stopped. */
+export function WheelHub({ geometry, position, onPress }: Props): ReactElement {
+  const id = useId();
+  const radius = geometry.hubRadius;
+  const offset = geometry.size / 2 - radius;
+  const frame = { left: offset, top: offset, width: 2 * radius, height: 2 * radius };
+  const readout = position ? (
+    <LiveBeatReadout geometry={geometry} position={position} />
+  ) : (
+    <BeatReadout geometry={geometry} stepIndex={null} />
+  );
+
+  return (
+    <View style={[styles.hub, frame, { borderRadius: radius }]}>
+      <Svg width={2 * radius} height={2 * radius} aria-hidden style={styles.disc}>
+        <Defs>
+          <RadialGradient id={id} cx="38%" cy="30%" r="75%">
+            {renderGradientStops(HUB_GRADIENT)}
+          </RadialGradient>
+        </Defs>
+        <Circle
+          cx={radius}
+          cy={radius}
+          r={radius - 0.5}
+          fill={`url(#${id})`}
+          stroke={colors.trim}
+          strokeOpacity={0.4}
+        />
+      </Svg>
+      {onPress ? (
+        <Touchable
+          label={`Edit cycle, ${geometry.beatCount} beats`}
+          onPress={onPress}
+          style={[styles.content, { borderRadius: radius }]}
+        >
+          {readout}
+          {radius >= MIN_ICON_RADIUS && (
+            <View style={[styles.icon, { bottom: radius * 0.17 }]}>
+              <Maximize size={clamp(radius * 0.22, 10, 16)} color={colors.accent} />
+            </View>
+          )}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{readout}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hub: { position: 'absolute' },
+  disc: { position: 'absolute', pointerEvents: 'none' },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 2 },
+  icon: { position: 'absolute' },
+});
