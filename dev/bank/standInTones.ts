@@ -24,7 +24,7 @@ function synthesizeTone(sample: Sample): Float32Array {
 }
 
 /** Returns an instrument file of plain tones, for use without the recordings. */
-export async function createStandInInstrumentFile(instrument: InstrumentId): Promise<Uint8Array> {
+async function createStandInInstrumentFile(instrument: InstrumentId): Promise<Uint8Array> {
   return encodeInstrumentFile(
     SAMPLES.filter(sample => sample.instrument === instrument).map(sample =>
       createBankSample(sample, synthesizeTone(sample)),

@@ -42,6 +42,14 @@ test('reads the cache the second time', async () => {
   expect(requestedPaths).toHaveLength(1);
 });
 
+test('allows concurrent downloads of one file', async () => {
+  const { request } = await setUpDownload(sendContents);
+
+  const downloads = Array.from({ length: 8 }, () => downloadFile(request));
+
+  expect(await Promise.all(downloads)).toEqual(Array(8).fill(CONTENTS));
+});
+
 test('downloads again when the cached file is corrupt', async () => {
   const { request } = await setUpDownload(sendContents);
   writeFileSync(request.cachePath, 'hello');

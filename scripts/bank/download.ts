@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -77,7 +77,7 @@ export async function downloadFile(request: DownloadRequest): Promise<Uint8Array
   }
   const bytes = await fetchWithRetries(request);
   if (bytes) {
-    const temporaryPath = `${cachePath}.${process.pid}.partial`;
+    const temporaryPath = `${cachePath}.${randomUUID()}.partial`;
     await mkdir(path.dirname(cachePath), { recursive: true });
     await writeFile(temporaryPath, bytes);
     await rename(temporaryPath, cachePath);
