@@ -18,6 +18,7 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/test/buildEngineBeforeTests.ts',
   projects: [
     {
       ...sharedConfig,

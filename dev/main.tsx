@@ -1,13 +1,18 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
+import { createWorkletAudioEngine } from './audio/workletAudioEngine';
+import { openBrowserSampleBank } from './bank/browserSampleBank';
 import { createBrowserServices } from './browserServices';
-import { FakeAudioEngine } from './fakeAudioEngine';
 import { MemoryFileService } from './memoryFileService';
+import { StandInNotice } from './StandInNotice';
 
 const files = new MemoryFileService();
-const audioEngine = new FakeAudioEngine(files);
-setInterval(() => audioEngine.advanceClock((audioEngine.schedule?.tempo ?? 0) / 3000), 20);
+const bank = await openBrowserSampleBank();
+const audioEngine = await createWorkletAudioEngine(bank.readInstrumentFile, files);
 
 createRoot(document.getElementById('root')!).render(
-  <App services={createBrowserServices(audioEngine, files)} />,
+  <>
+    {bank.isStandIn && <StandInNotice />}
+    <App services={createBrowserServices(audioEngine, files)} />
+  </>,
 );

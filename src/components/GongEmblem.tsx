@@ -1,12 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, RadialGradient } from 'react-native-svg';
 import { renderGradientStops } from './renderGradientStops';
-import { colors, gradients, type GradientStops } from './theme';
-
-const FACE_GRADIENT: GradientStops = [
-  [0, '#4A3823'],
-  [1, '#1C140B'],
-];
+import { colors, gradients } from './theme';
 
 /** A dark gong with its ripples, for empty and recovery states. */
 export function GongEmblem({ size }: { size: number }): ReactElement {
@@ -16,7 +11,7 @@ export function GongEmblem({ size }: { size: number }): ReactElement {
     <Svg width={size} height={size} viewBox="0 0 200 200" aria-hidden>
       <Defs>
         <RadialGradient id={`${id}face`} cx="38%" cy="30%" r="75%">
-          {renderGradientStops(FACE_GRADIENT)}
+          {renderGradientStops(gradients.darkGong)}
         </RadialGradient>
         <RadialGradient id={`${id}boss`} cx="36%" cy="30%" r="72%">
           {renderGradientStops(gradients.boss)}

@@ -14,11 +14,12 @@ export interface TransportControls {
 
 /**
  * Controls the app's one transport for `sourceId`. While it plays, the engine follows both the
- * store and a changed `selectSchedule`. Unmounting stops it.
+ * store and a changed `selectSchedule`.
  */
 export function useTransport(
   sourceId: string,
   selectSchedule: ScheduleSelector<AppState>,
+  { stopsOnUnmount = true } = {},
 ): TransportControls {
   const { transport } = usePlayback();
   const showMessage = useShowMessage();
@@ -35,7 +36,7 @@ export function useTransport(
     () => transport.update(sourceId, selectSchedule),
     [transport, sourceId, selectSchedule],
   );
-  useEffect(() => stop, [stop]);
+  useEffect(() => (stopsOnUnmount ? stop : undefined), [stop, stopsOnUnmount]);
 
   return { status, start, stop, toggle: status === 'stopped' ? start : stop };
 }
