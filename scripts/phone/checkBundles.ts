@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { OUTPUT_DIRECTORY, REACT_NATIVE_CLI, readText, runCommand } from './checkTools';
+
+const HERMES_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY}/hermesc`;
+const PREVIEW_ONLY_SOURCE = /^(dev|test|scripts|node_modules\/(react-native-web|react-dom))\//;
+
+/** Builds the release bundle of `entryFile` with Metro, and compiles it to Hermes bytecode. */
+export function checkBundle(platform: 'ios' | 'android', entryFile: string): void {
+  const bundlePath = `${OUTPUT_DIRECTORY}/${path.parse(entryFile).name}.${platform}.bundle`;
+  const sourceMapPath = `${bundlePath}.map`;
+  runCommand(process.execPath, [
+    REACT_NATIVE_CLI,
+    'bundle',
+    `--platform=${platform}`,
+    `--entry-file=${entryFile}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ]);
+
+  const { sources }: { sources: string[] } = JSON.parse(readText(sourceMapPath));
+  const sourcePaths = sources.map(source => path.relative('.', source));
+  assert(sourcePaths.includes(entryFile), `${sourceMapPath} does not list ${entryFile}`);
+  assert.deepEqual(
+    sourcePaths.filter(sourcePath => PREVIEW_ONLY_SOURCE.test(sourcePath)),
+    [],
+  );
+
+  runCommand(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+}
