@@ -14,6 +14,9 @@ function getUsedBeatCount(track: Track): number {
 /** Cuts the track to `beatCount` beats, or pads it with rests. */
 export function resizeTrack(track: Track, beatCount: number): Track {
   const stepCount = beatCount * track.subdivision;
+  if (stepCount === track.steps.length) {
+    return track;
+  }
   const padding = createRests(Math.max(0, stepCount - track.steps.length));
   return { ...track, steps: [...track.steps.slice(0, stepCount), ...padding] };
 }

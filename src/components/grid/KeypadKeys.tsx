@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getSilentDegrees } from '../../modules/composition/silentNotes';
+import type { Step } from '../../modules/composition/track';
+import { getPlayableNotes, isMelodic, type TrackVoice } from '../../modules/composition/trackRange';
+import { INSTRUMENTS } from '../../modules/instruments/instruments';
+import { getKendhangStroke } from '../../modules/instruments/kendhang';
+import type { Note } from '../../modules/instruments/note';
+import { describeInstrumentNote } from '../../modules/instruments/samples';
+import { TUNING_DEGREES, type Tuning } from '../../modules/instruments/tuning';
+import { NoteLabel } from '../NoteLabel';
+import { Text } from '../Text';
+import { colors, CONTROL_FONT_SCALE, fonts, getInstrumentColor, radii, spacing } from '../theme';
+import { Touchable } from '../Touchable';
+
+interface Props {
+  voice: TrackVoice;
+  tuning: Tuning;
+  octave: number;
+  /** The selected step, whose key is highlighted. */
+  currentStep: Step;
+  onEnter: (step: Step) => void;
+}
+
+function KeyFace({
+  voice,
+  note,
+  color,
+}: {
+  voice: TrackVoice;
+  note: Note;
+  color: string;
+}): ReactElement {
+  if (isMelodic(voice.instrument)) {
+    return <NoteLabel note={note} fontSize={18} color={color} />;
+  }
+  if (INSTRUMENTS[voice.instrument].hasSinglePitch) {
+    return (
+      <Text variant="strong" color={color} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+        Strike
+      </Text>
+    );
+  }
+  const { name, symbol } = getKendhangStroke(note.degree);
+  return (
+    <>
+      <Text allowFontScaling={false} color={color} style={styles.strokeSymbol}>
+        {symbol}
+      </Text>
+      <Text allowFontScaling={false} color={color} style={styles.strokeName}>
+        {name}
+      </Text>
+    </>
+  );
+}
+
+/** The keypad's row of keys: the instrument's notes, then a rest. */
+export function KeypadKeys({ voice, tuning, octave, currentStep, onEnter }: Props): ReactElement {
+  const { instrument } = voice;
+  const { hasSinglePitch } = INSTRUMENTS[instrument];
+  const silentDegrees = getSilentDegrees(voice, tuning);
+  const notes = isMelodic(instrument)
+    ? TUNING_DEGREES.pelog.map(degree => ({ degree, octave }))
+    : getPlayableNotes(voice, tuning);
+
+  const isCurrent = (note: Note): boolean =>
+    currentStep !== null &&
+    (hasSinglePitch || currentStep.degree === note.degree) &&
+    (!isMelodic(instrument) || currentStep.octave === note.octave);
+
+  return (
+    <View style={styles.keys}>
+      {notes.map(note => (
+        <Touchable
+          key={note.degree}
+          label={`Enter ${hasSinglePitch ? 'strike' : describeInstrumentNote(instrument, note)}`}
+          disabled={silentDegrees.includes(note.degree)}
+          onPress={() => onEnter(note)}
+          style={[
+            styles.key,
+            isCurrent(note) && { backgroundColor: getInstrumentColor(instrument) },
+          ]}
+        >
+          <KeyFace
+            voice={voice}
+            note={note}
+            color={isCurrent(note) ? colors.textOnAccent : colors.text}
+          />
+        </Touchable>
+      ))}
+      <Touchable label="Enter rest" onPress={() => onEnter(null)} style={styles.key}>
+        <View style={styles.rest} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
+  key: {
+    flex: 1,
+    height: 46,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.cell,
+    backgroundColor: colors.selected,
+  },
+  strokeSymbol: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 17 },
+  strokeName: { fontFamily: fonts.semiBold, fontSize: 9.5, lineHeight: 11, textAlign: 'center' },
+  rest: { width: 5, height: 5, borderRadius: radii.round, backgroundColor: colors.text },
+});

@@ -1,0 +1,135 @@
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  useLongPressGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import type { PlaybackPosition } from '../../context/usePlaybackPosition';
+import { getSilentDegrees } from '../../modules/composition/silentNotes';
+import type { Step, Track } from '../../modules/composition/track';
+import type { Tuning } from '../../modules/instruments/tuning';
+import { colors } from '../theme';
+import { findCellIndex, getCellOrigin, getCellRadius, type GridLayout } from './gridLayout';
+import { Playhead } from './Playhead';
+import { StepCell, type NoteState } from './StepCell';
+
+const LONG_PRESS_MS = 450;
+const MAX_TAP_DISTANCE = 10;
+const RING_OFFSET = 3;
+const PLAYHEAD_COLOR = 'rgba(255, 246, 218, 0.38)';
+
+interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+/** Step indices are into `track.steps`. Memoize `layout` and the callbacks to reuse the cells. */
+interface Props {
+  track: Track;
+  trackName: string;
+  layout: GridLayout;
+  gonganIndex: number;
+  tuning: Tuning;
+  isAudible: boolean;
+  selectedStepIndex: number | null;
+  position: PlaybackPosition;
+  onStepPress: (stepIndex: number) => void;
+  onStepClear: (stepIndex: number) => void;
+}
+
+function SelectionRing({
+  layout,
+  cellIndex,
+}: {
+  layout: GridLayout;
+  cellIndex: number;
+}): ReactElement {
+  const { left, top } = getCellOrigin(layout, cellIndex);
+  const frame = {
+    left: left - RING_OFFSET,
+    top: top - RING_OFFSET,
+    width: layout.cellWidth + 2 * RING_OFFSET,
+    height: layout.cellHeight + 2 * RING_OFFSET,
+    borderRadius: getCellRadius(layout) + RING_OFFSET,
+  };
+  return <View style={[styles.ring, frame]} />;
+}
+
+/** One gongan of one track. A tap selects a step and a long press clears it. */
+export function StepGrid(props: Props): ReactElement {
+  const { track, layout, gonganIndex, selectedStepIndex, onStepPress, onStepClear } = props;
+  const firstIndex = gonganIndex * layout.cellCount;
+  const selectedCellIndex = selectedStepIndex === null ? null : selectedStepIndex - firstIndex;
+  const pressCell = useCallback(
+    (cellIndex: number) => onStepPress(firstIndex + cellIndex),
+    [onStepPress, firstIndex],
+  );
+  const clearCell = useCallback(
+    (cellIndex: number) => onStepClear(firstIndex + cellIndex),
+    [onStepClear, firstIndex],
+  );
+
+  const createHandler = (action: (cellIndex: number) => void) => (point: Point) => {
+    const cellIndex = findCellIndex(layout, point.x, point.y);
+    if (cellIndex !== null) {
+      action(cellIndex);
+    }
+  };
+  const tap = useTapGesture({
+    runOnJS: true,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: createHandler(pressCell),
+  });
+  const longPress = useLongPressGesture({
+    runOnJS: true,
+    minDuration: LONG_PRESS_MS,
+    onActivate: createHandler(clearCell),
+  });
+  const gesture = useCompetingGestures(tap, longPress);
+
+  const silentDegrees = getSilentDegrees(track, props.tuning);
+  const getNoteState = (step: Step): NoteState => {
+    if (step && silentDegrees.includes(step.degree)) {
+      return 'silent';
+    }
+    return step && !props.isAudible ? 'muted' : 'audible';
+  };
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={{ height: layout.height }}>
+        {track.steps.slice(firstIndex, firstIndex + layout.cellCount).map((step, cellIndex) => (
+          <StepCell
+            key={cellIndex}
+            layout={layout}
+            cellIndex={cellIndex}
+            step={step}
+            noteState={getNoteState(step)}
+            instrument={track.instrument}
+            trackName={props.trackName}
+            isSelected={cellIndex === selectedCellIndex}
+            onPress={pressCell}
+            onClear={clearCell}
+          />
+        ))}
+        {props.isAudible && (
+          <Playhead
+            layout={layout}
+            gonganIndex={gonganIndex}
+            position={props.position}
+            color={PLAYHEAD_COLOR}
+          />
+        )}
+        {selectedCellIndex !== null && (
+          <SelectionRing layout={layout} cellIndex={selectedCellIndex} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { position: 'absolute', borderWidth: 2, borderColor: colors.text, pointerEvents: 'none' },
+});
