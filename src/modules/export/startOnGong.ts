@@ -1,0 +1,13 @@
+import { getBaseTrackId } from '../playback/compileBase';
+import type { Schedule } from '../playback/schedule';
+
+/**
+ * Starts a composition's schedule on the gong that leads into its first beat, so that the gong
+ * falls on a DAW's downbeat: the final gong, unless there is one on beat 1. A muted gong counts.
+ * Positions stay those of the composition.
+ */
+export function startOnGong(schedule: Schedule): Schedule {
+  const gongs = schedule.tracks.find(track => track.id === getBaseTrackId('gong'))?.events ?? [];
+  const gong = gongs.find(event => event.beat === schedule.loopStartBeat) ?? gongs.at(-1);
+  return gong ? { ...schedule, startBeat: gong.beat } : schedule;
+}
