@@ -18,7 +18,11 @@ interface Props extends NameRequest {
   onCancel: () => void;
 }
 
-function NameForm({ initialName, submitLabel, onSubmit }: Omit<Props, 'title' | 'onCancel'>): ReactElement {
+function NameForm({
+  initialName,
+  submitLabel,
+  onSubmit,
+}: Omit<Props, 'title' | 'onCancel'>): ReactElement {
   const [text, setText] = useState(initialName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const error = getNameError(text);

@@ -19,7 +19,9 @@ export function useAutosave(): AutosaveState {
   useEffect(() => {
     void store
       .dispatch(loadLibrary())
-      .then(records => setAutosave(new Autosave(store, records, isSaved => setHasFailed(!isSaved))));
+      .then(records =>
+        setAutosave(new Autosave(store, records, isSaved => setHasFailed(!isSaved))),
+      );
   }, [store]);
 
   useEffect(() => {

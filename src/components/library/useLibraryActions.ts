@@ -80,7 +80,11 @@ export function useLibraryActions(): LibraryActions {
       confirmReplace,
 
       async openComposition(source, { isEdited } = {}) {
-        const composition = { ...source, id: createUuid(), name: createUniqueName(source.name, []) };
+        const composition = {
+          ...source,
+          id: createUuid(),
+          name: createUniqueName(source.name, []),
+        };
         const isConfirmed = await confirmReplace();
         if (isConfirmed) {
           dispatch(openRecord(selectWithShape(getState(), composition), isEdited));

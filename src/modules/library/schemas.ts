@@ -44,7 +44,9 @@ const tempoSchema = z.int().min(MIN_TEMPO).max(MAX_TEMPO);
 const dateSchema = z.iso.datetime();
 
 function hasOrderedMarkers({ beats, markers }: Cycle): boolean {
-  return markers.every(({ beat }, index) => beat > (markers[index - 1]?.beat ?? 0) && beat <= beats);
+  return markers.every(
+    ({ beat }, index) => beat > (markers[index - 1]?.beat ?? 0) && beat <= beats,
+  );
 }
 
 const cycleShapeSchema: z.ZodType<CycleShape> = z
