@@ -1,0 +1,83 @@
+import { clamp } from '../../utils/math';
+import { INSTRUMENTS, type Articulation, type InstrumentId } from '../instruments/instruments';
+import type { Tuning } from '../instruments/tuning';
+import { getKeys, type Key, type PlacedKey, type Stand } from './keys';
+import { layOutBars } from './layOutBars';
+import { layOutDrums } from './layOutDrums';
+import { layOutBonang, layOutGongs } from './layOutGongs';
+import { containsPoint, insetRect, type Rect } from './rect';
+
+/** How an instrument is built, which decides how it is laid out and drawn. */
+export type Construction =
+  'saron' | 'gender' | 'gambang' | 'bonang' | 'kenong' | 'gong' | 'kendhang';
+
+export interface KeyLayout {
+  readonly instrument: InstrumentId;
+  readonly construction: Construction;
+  readonly width: number;
+  readonly height: number;
+  /** The thickness of the frame above and below the keys. */
+  readonly frameHeight: number;
+  readonly stands: readonly Stand[];
+  readonly keys: readonly PlacedKey[];
+}
+
+const BOXED_KETTLES: readonly InstrumentId[] = ['kenong', 'kethuk', 'kempyang'];
+
+/** How far into a key a sliding finger must be, as a fraction of the key's size. */
+const SLIDE_INSET = 0.15;
+
+const LAYOUT_FUNCTIONS: Record<
+  Construction,
+  (keys: readonly Key[], area: Rect, tuning: Tuning) => Stand[]
+> = {
+  saron: layOutBars,
+  gender: layOutBars,
+  gambang: layOutBars,
+  bonang: layOutBonang,
+  kenong: layOutGongs,
+  gong: layOutGongs,
+  kendhang: layOutDrums,
+};
+
+interface LayoutOptions {
+  readonly instrument: InstrumentId;
+  readonly tuning: Tuning;
+  readonly articulation?: Articulation;
+  readonly width: number;
+  readonly height: number;
+}
+
+export function layOutKeys(options: LayoutOptions): KeyLayout {
+  const { instrument, tuning, articulation, width, height } = options;
+  const construction = BOXED_KETTLES.includes(instrument)
+    ? 'kenong'
+    : INSTRUMENTS[instrument].family;
+  const frameHeight = clamp(height * 0.1, 16, 38);
+  const area = insetRect({ x: 0, y: 0, width, height }, clamp(width * 0.034, 9, 30), frameHeight);
+  const stands = LAYOUT_FUNCTIONS[construction](
+    getKeys(instrument, tuning, articulation),
+    area,
+    tuning,
+  );
+  const keys = stands.flatMap(stand => stand.keys);
+  return { instrument, construction, width, height, frameHeight, stands, keys };
+}
+
+export function hasBars({ construction }: KeyLayout): boolean {
+  return LAYOUT_FUNCTIONS[construction] === layOutBars;
+}
+
+/** Returns the index of the key under a finger that has just landed, or -1. */
+export function findTouchedKey(keyBounds: readonly Rect[], x: number, y: number): number {
+  'worklet';
+  return keyBounds.findIndex(bounds => containsPoint(bounds, x, y));
+}
+
+/** Like `findTouchedKey`, but ignores the edges, where a resting finger would strike two keys. */
+export function findEnteredKey(keyBounds: readonly Rect[], x: number, y: number): number {
+  'worklet';
+  return keyBounds.findIndex(bounds =>
+    containsPoint(insetRect(bounds, Math.min(bounds.width, bounds.height) * SLIDE_INSET), x, y),
+  );
+}
