@@ -1,0 +1,23 @@
+import type { Stroke } from '../../modules/cycle/cycleShape';
+
+export function getCirclePath(x: number, y: number, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+}
+
+/** Returns a stroke's kepatihan mark, centred on (`x`, `y`), for digits of `fontSize`. */
+export function getStrokeMarkPath(stroke: Stroke, x: number, y: number, fontSize: number): string {
+  const arcRadius = fontSize * 0.36;
+  const arcHeight = fontSize * 0.24;
+  const armLength = fontSize * 0.16;
+  switch (stroke) {
+    case 'gong':
+      return getCirclePath(x, y, fontSize * 0.82);
+    case 'kenong':
+      return `M${x - arcRadius} ${y + arcHeight / 2}q${arcRadius} ${-2 * arcHeight} ${2 * arcRadius} 0`;
+    case 'kempul':
+      return `M${x - arcRadius} ${y - arcHeight / 2}q${arcRadius} ${2 * arcHeight} ${2 * arcRadius} 0`;
+    case 'kethuk':
+      return `M${x - armLength} ${y}h${2 * armLength}M${x} ${y - armLength}v${2 * armLength}`;
+  }
+}
