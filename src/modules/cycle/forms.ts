@@ -1,5 +1,12 @@
 import { createRange } from '../../utils/arrays';
-import { createCycle, STROKES, type CycleShape, type Stroke } from './cycleShape';
+import {
+  areCyclesEqual,
+  createCycle,
+  STROKES,
+  type Cycle,
+  type CycleShape,
+  type Stroke,
+} from './cycleShape';
 
 function createForm(
   id: string,
@@ -47,4 +54,9 @@ export function findCycleShape(
   shapeId: string,
 ): CycleShape | undefined {
   return [...BUILTIN_SHAPES, ...customShapes].find(shape => shape.id === shapeId);
+}
+
+/** Returns the form that has the same strokes as `cycle`. */
+export function findBuiltinShape(cycle: Cycle): CycleShape | undefined {
+  return BUILTIN_SHAPES.find(shape => areCyclesEqual(shape, cycle));
 }

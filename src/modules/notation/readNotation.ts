@@ -1,0 +1,153 @@
+import { createRests, SUBDIVISIONS, type Step, type Subdivision } from '../composition/track';
+import type { Cycle } from '../cycle/cycleShape';
+import { LANCARAN } from '../cycle/forms';
+import { TUNING_DEGREES, type Tuning } from '../instruments/tuning';
+import { classifyLines, type Aside, type NotesLine } from './classifyLines';
+import { findGonganProblem, findLineProblems } from './findProblems';
+import { inferCycle } from './inferCycle';
+import { readHeader, type NotationHeader } from './notationHeader';
+import { NOTATION_STYLES, type NotationStyle } from './notationStyles';
+import { getEndBeat, placeLines, placeTokens, type PlacedToken } from './placeLines';
+import { readMelodyLines } from './readMelodyLines';
+
+export const MAX_NOTATION_LENGTH = 20_000;
+
+/** What the user chose in the preview, in place of the title or a guess. */
+export interface NotationChoices {
+  readonly cycle?: Cycle;
+  readonly tuning?: Tuning;
+  readonly style?: NotationStyle;
+}
+
+export interface Melody {
+  readonly steps: readonly Step[];
+  readonly subdivision: Subdivision;
+}
+
+export interface NotationReading {
+  readonly header: NotationHeader;
+  readonly cycle: Cycle;
+  readonly tuning: Tuning;
+  readonly style: NotationStyle;
+  /** null if there are problems. */
+  readonly melody: Melody | null;
+  readonly problems: readonly string[];
+  /** What the user should confirm although the text was read. */
+  readonly doubts: readonly string[];
+  /** The styles that read the text without a problem, one for each length that they give. */
+  readonly possibleStyles: readonly NotationStyle[];
+  readonly asides: readonly Aside[];
+}
+
+interface Attempt {
+  readonly style: NotationStyle;
+  readonly cycle: Cycle;
+  readonly tokens: readonly PlacedToken[];
+  readonly beatCount: number;
+  readonly problems: readonly string[];
+  /** Lower is a better fit: an unknown symbol counts far more than a miscounted line. */
+  readonly penalty: number;
+  readonly bukaAsides: readonly Aside[];
+}
+
+const UNREADABLE_SYMBOL_PENALTY = 1000;
+const NO_MELODY_PROBLEM = 'No melody found. Write notes as 1 to 7 and rests as dots: .6.5 .3.2';
+
+function attemptStyle(
+  notesLines: readonly NotesLine[],
+  style: NotationStyle,
+  header: NotationHeader,
+  chosenCycle: Cycle | undefined,
+): Attempt {
+  const { lines, bukaAsides } = readMelodyLines(notesLines, style, header);
+  const cycle = chosenCycle ?? (lines.length > 0 ? inferCycle(lines) : LANCARAN);
+  const placedLines = placeLines(lines, cycle.beats);
+  const beatCount = getEndBeat(placedLines);
+
+  const problems = findLineProblems(lines, cycle);
+  const symbolCount = lines.reduce((sum, line) => sum + line.unreadableSymbols.length, 0);
+  const penalty = symbolCount * UNREADABLE_SYMBOL_PENALTY + problems.length * 2;
+  const gonganProblem = beatCount === 0 ? NO_MELODY_PROBLEM : findGonganProblem(placedLines, cycle);
+  const attempt = { style, cycle, tokens: placeTokens(placedLines), beatCount, bukaAsides };
+  return problems.length === 0 && gonganProblem
+    ? { ...attempt, problems: [gonganProblem], penalty: 1 }
+    : { ...attempt, problems, penalty };
+}
+
+function createMelody({ tokens, beatCount }: Attempt): Melody {
+  const subdivision = SUBDIVISIONS.find(count =>
+    tokens.every(token => Number.isInteger(token.duration * count)),
+  )!;
+  const steps = createRests(beatCount * subdivision);
+  for (const token of tokens) {
+    steps[token.beat * subdivision] = token.step;
+  }
+  return { steps, subdivision };
+}
+
+/** Returns the first note that only pélog has. */
+function findPelogNote(tokens: readonly PlacedToken[], header: NotationHeader): PlacedToken | null {
+  const isDrum = header.voice.instrument === 'kendhang';
+  return (
+    tokens.find(({ step }) => !isDrum && step && !TUNING_DEGREES.slendro.includes(step.degree)) ??
+    null
+  );
+}
+
+function findPossibleStyles(attempts: readonly Attempt[]): NotationStyle[] {
+  const cleanAttempts = attempts.filter(
+    ({ penalty, style }) => penalty === 0 && !style.isLastResort,
+  );
+  return cleanAttempts
+    .filter(
+      attempt => attempt === cleanAttempts.find(other => other.beatCount === attempt.beatCount),
+    )
+    .map(attempt => attempt.style);
+}
+
+/** Reads typed kepatihan. It tries every style and keeps the one that gives whole gongan. */
+export function readNotation(text: string, choices: NotationChoices = {}): NotationReading {
+  const isTooLong = text.length > MAX_NOTATION_LENGTH;
+  const { notesLines, asides, headerLines } = classifyLines(isTooLong ? '' : text);
+  const header = readHeader(headerLines);
+  const knownCycle = choices.cycle ?? header.cycle;
+
+  const attempts = NOTATION_STYLES.map(style =>
+    attemptStyle(notesLines, style, header, knownCycle),
+  );
+  const possibleStyles = findPossibleStyles(attempts);
+  const best =
+    attempts.find(({ style }) => style === choices.style && possibleStyles.includes(style)) ??
+    attempts.reduce((first, second) => (second.penalty < first.penalty ? second : first));
+  const problems = isTooLong
+    ? ['This is more than 20,000 characters. Paste one piece at a time.']
+    : best.problems;
+
+  const pelogNote = findPelogNote(best.tokens, header);
+  const tuning = choices.tuning ?? header.tuning ?? (pelogNote ? 'pelog' : 'slendro');
+  const gongCount = best.tokens.filter(token => token.stroke === 'gong').length;
+  const doubts = [
+    possibleStyles.length > 1 &&
+      !choices.style &&
+      `This can be read in two ways, with different lengths: “${possibleStyles[0].name}” or “${possibleStyles[1].name}”.`,
+    !knownCycle &&
+      gongCount > 0 &&
+      gongCount < best.beatCount / best.cycle.beats &&
+      'The gong marks are further apart than in any form that Laras knows, so it adds gongs between them. Name the form to confirm.',
+    tuning === 'slendro' &&
+      pelogNote &&
+      `Line ${pelogNote.lineNumber} has a ${pelogNote.step?.degree}, which is silent in Sléndro.`,
+  ].filter(doubt => typeof doubt === 'string');
+
+  return {
+    header,
+    cycle: best.cycle,
+    tuning,
+    style: best.style,
+    melody: problems.length === 0 ? createMelody(best) : null,
+    problems,
+    doubts: problems.length === 0 ? doubts : [],
+    possibleStyles,
+    asides: [...asides, ...best.bukaAsides].sort((a, b) => a.lineNumber - b.lineNumber),
+  };
+}
