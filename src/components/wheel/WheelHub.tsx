@@ -6,14 +6,10 @@ import { usePlaybackStep, type PlaybackPosition } from '../../context/usePlaybac
 import { clamp } from '../../utils/math';
 import { renderGradientStops } from '../renderGradientStops';
 import { Text } from '../Text';
-import { colors, type GradientStops } from '../theme';
+import { colors, gradients } from '../theme';
 import { Touchable } from '../Touchable';
 import { getSoundingBeat, type WheelGeometry } from './wheelGeometry';
 
-const HUB_GRADIENT: GradientStops = [
-  [0, '#4A3823'],
-  [1, '#1C140B'],
-];
 const MIN_CAPTION_RADIUS = 24;
 const MIN_ICON_RADIUS = 38;
 
@@ -81,7 +77,7 @@ export function WheelHub({ geometry, position, onPress }: Props): ReactElement {
       <Svg width={2 * radius} height={2 * radius} aria-hidden style={styles.disc}>
         <Defs>
           <RadialGradient id={id} cx="38%" cy="30%" r="75%">
-            {renderGradientStops(HUB_GRADIENT)}
+            {renderGradientStops(gradients.darkGong)}
           </RadialGradient>
         </Defs>
         <Circle
