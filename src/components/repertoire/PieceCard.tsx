@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describePieceTuning, type Piece } from '../../modules/repertoire/piece';
+import { describePieceTuning } from '../../modules/repertoire/describePiece';
+import type { Piece } from '../../modules/repertoire/piece';
 import { Text } from '../Text';
 import { colors, radii, spacing } from '../theme';
 import { Touchable } from '../Touchable';

@@ -9,8 +9,8 @@ export const BONANG_STYLE_DESCRIPTIONS: Record<BonangStyle, string> = {
 };
 
 const BONANG_DESCRIPTIONS: Record<BonangStyle, { barung: string; panerus: string }> = {
-  gembyang: { barung: 'Octaves on the off-beats', panerus: 'Doubles the barung an octave up' },
-  mipil: { barung: 'Leads into each pair of notes', panerus: 'The same, twice as fast' },
+  gembyang: { barung: 'The coming note, in octaves', panerus: 'Doubles the barung an octave up' },
+  mipil: { barung: 'Leads into each pair of notes', panerus: 'The barung’s figure, twice as fast' },
   imbal: { barung: 'The on-beat half of the line', panerus: 'The off-beat half of the line' },
 };
 

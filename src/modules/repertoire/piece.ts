@@ -1,6 +1,6 @@
 import type { CycleShape } from '../cycle/cycleShape';
 import { LADRANG, LANCARAN } from '../cycle/forms';
-import { TUNING_NAMES, type Tuning } from '../instruments/tuning';
+import type { Tuning } from '../instruments/tuning';
 import type { Source } from './sources';
 
 export interface Form {
@@ -42,9 +42,4 @@ export interface Piece {
 /** Returns the tuning that a piece is played in. One that suits both keeps `currentTuning`. */
 export function getPieceTuning(piece: Piece, currentTuning: Tuning): Tuning {
   return piece.tuning === 'both' ? currentTuning : piece.tuning;
-}
-
-/** Returns "Pélog barang", or "Either tuning". */
-export function describePieceTuning({ tuning, pathet }: Piece): string {
-  return tuning === 'both' ? 'Either tuning' : `${TUNING_NAMES[tuning]} ${pathet}`;
 }

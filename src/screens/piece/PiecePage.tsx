@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../components/theme';
+import { useLayout } from '../../context/LayoutProvider';
+import type { Piece } from '../../modules/repertoire/piece';
+import { clamp } from '../../utils/math';
+import { ListenBar } from './ListenBar';
+import { PieceActions } from './PieceActions';
+import { PieceArticle } from './PieceArticle';
+import { PieceHero } from './PieceHero';
+import { PieceNotation } from './PieceNotation';
+import { usePiecePlayer } from './usePiecePlayer';
+
+const TWO_COLUMN_MIN_WIDTH = 700;
+
+/** One column above a pinned Listen bar, or the text beside the notation. */
+export function PiecePage({ piece }: { piece: Piece }): ReactElement {
+  const { width, isShort } = useLayout();
+  const player = usePiecePlayer(piece);
+  const [trackIndex, setTrackIndex] = useState(0);
+
+  const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH;
+  const columnWidth = hasTwoColumns ? width / 2 : width;
+  const wheelSize = isShort ? 96 : clamp(Math.round(columnWidth * 0.3), 88, 180);
+
+  const hero = <PieceHero piece={piece} position={player.position} wheelSize={wheelSize} />;
+  const listenBar = <ListenBar piece={piece} player={player} />;
+  const actions = <PieceActions piece={piece} onLeave={player.stop} />;
+  const article = <PieceArticle piece={piece} />;
+  const notation = (
+    <PieceNotation
+      piece={piece}
+      position={player.position}
+      trackIndex={trackIndex}
+      onTrackIndexChange={setTrackIndex}
+    />
+  );
+
+  if (hasTwoColumns) {
+    return (
+      <View style={styles.columns}>
+        <ScrollView style={styles.column} contentContainerStyle={styles.content}>
+          {hero}
+          {listenBar}
+          {actions}
+          {article}
+        </ScrollView>
+        <ScrollView style={styles.column} contentContainerStyle={[styles.content, styles.right]}>
+          {notation}
+        </ScrollView>
+      </View>
+    );
+  }
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        {hero}
+        {actions}
+        {notation}
+        {article}
+      </ScrollView>
+      <View style={styles.footer}>{listenBar}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  right: { paddingLeft: 0 },
+  footer: {
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+});
