@@ -22,11 +22,12 @@ endif()
 
 find_package(GTest REQUIRED)
 enable_testing()
+add_subdirectory(core/tests/support)
 
-# laras_add_test(<name> <source>...) adds a GoogleTest executable that links the core.
+# laras_add_test(<name> <source>...) adds a GoogleTest executable with the core and test helpers.
 function(laras_add_test name)
   add_executable(${name} ${ARGN})
-  target_link_libraries(${name} PRIVATE laras_core GTest::gtest_main)
+  target_link_libraries(${name} PRIVATE laras_test_support GTest::gtest_main)
   add_test(NAME ${name} COMMAND ${name} --gtest_brief=1)
 endfunction()
 

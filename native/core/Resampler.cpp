@@ -12,9 +12,10 @@ namespace {
 
 /** Enough for an exact ratio at every standard rate, and for under 0.5 cent at any other. */
 constexpr int kMaxPhaseCount = 2048;
-/** Taps per period of the lower rate. With the window below, images are 75 dB down to 15 kHz. */
+/** Taps per period of the lower rate. With the window below, the error is under -70 dB to 15 kHz.
+ */
 constexpr int kTapGroupSize = 16;
-constexpr double kKaiserBeta = 7.5;
+constexpr double kKaiserBeta = 8;
 
 /** Compiles to one NEON, SSE or WebAssembly SIMD register. */
 using Float4 = float __attribute__((vector_size(16)));

@@ -49,6 +49,7 @@ bool readEvents(ByteReader& reader, SampleBank& bank, uint8_t trackIndex,
                 std::vector<ScheduleEvent>& events) {
   const std::vector<const SampleSlot*> slots = readSampleTable(reader, bank);
   const uint32_t eventCount = reader.readNumber<uint32_t>();
+  std::vector<ScheduleEvent> trackEvents;
   double previousBeat = -kMaxBeat;
   for (uint32_t index = 0; index < eventCount; index++) {
     const double beat = reader.readNumber<double>();
@@ -59,10 +60,13 @@ bool readEvents(ByteReader& reader, SampleBank& bank, uint8_t trackIndex,
         sampleIndex >= slots.size() || damping > Damping::kTrack) {
       return false;
     }
-    events.push_back({beat, slots[sampleIndex], gain, damping, trackIndex});
+    trackEvents.push_back({beat, slots[sampleIndex], gain, damping, trackIndex});
     previousBeat = beat;
   }
-  std::inplace_merge(events.begin(), events.end() - eventCount, events.end(), hasEarlierBeat);
+  std::vector<ScheduleEvent> mergedEvents(events.size() + trackEvents.size());
+  std::merge(events.begin(), events.end(), trackEvents.begin(), trackEvents.end(),
+             mergedEvents.begin(), hasEarlierBeat);
+  events = std::move(mergedEvents);
   return true;
 }
 

@@ -10,7 +10,6 @@ import { ASSETS_DIRECTORY, PROJECT_DIRECTORY } from '../bank/paths';
 import { COMPILER_FLAGS, readSourceTree } from './sources';
 
 const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/wasm');
-const PROGRESS_INTERVAL_MS = 2000;
 
 function computeSourceHash(): string {
   const inputs = [devDependencies['@yowasp/clang'], COMPILER_FLAGS, readSourceTree()];
@@ -31,18 +30,12 @@ async function writeAtomically(
 
 /** The compiler blocks its thread and keeps its memory, so it runs in a process of its own. */
 async function compileInChildProcess(outputPath: string): Promise<void> {
-  process.stderr.write('Compiling the audio engine to WebAssembly ');
-  const timer = setInterval(() => process.stderr.write('.'), PROGRESS_INTERVAL_MS);
-  try {
-    await promisify(execFile)(
-      process.execPath,
-      ['--import', 'tsx', path.join(__dirname, 'compile.ts'), outputPath],
-      { cwd: PROJECT_DIRECTORY },
-    );
-  } finally {
-    clearInterval(timer);
-    process.stderr.write('\n');
-  }
+  console.error('Compiling the audio engine to WebAssembly. This takes under a minute.');
+  await promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', path.join(__dirname, 'compile.ts'), outputPath],
+    { cwd: PROJECT_DIRECTORY },
+  );
 }
 
 /** Compiles the C++ core unless it is cached, adds it to the preview's assets, returns its path. */
