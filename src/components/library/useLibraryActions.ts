@@ -26,8 +26,8 @@ export interface LibraryActions {
   createNewComposition(): Promise<boolean>;
   saveOpenComposition(options?: { asCopy?: boolean }): Promise<boolean>;
   saveCycleShape(cycle: Cycle): Promise<CycleShape | null>;
-  /** Shares a `.laras` file. The composition's shape must be listed. */
-  shareComposition(composition: Composition): Promise<void>;
+  /** Shares a `.laras` file. `cycleShape` is needed only if the store does not list it. */
+  shareComposition(composition: Composition, cycleShape?: CycleShape): Promise<void>;
 }
 
 /** Call it in the component that renders a `Sheet`: a sheet's children are outside the provider. */
@@ -114,9 +114,12 @@ export function useLibraryActions(): LibraryActions {
         return shape;
       },
 
-      async shareComposition(composition) {
+      async shareComposition(composition, cycleShape) {
+        const record = cycleShape
+          ? { composition, cycleShape }
+          : selectWithShape(getState(), composition);
         try {
-          await dispatch(shareLarasFile(selectWithShape(getState(), composition)));
+          await dispatch(shareLarasFile(record));
         } catch {
           showMessage('The file could not be shared. Free up some space and try again.');
         }

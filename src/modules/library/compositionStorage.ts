@@ -5,7 +5,9 @@ import {
   recordFoundUnreadable,
   selectSummaries,
   selectSummary,
+  selectUnreadableRecords,
   summariesChanged,
+  unreadableRecordCleared,
   type LibraryThunk,
 } from './librarySlice';
 import { readRecord, writeRecord } from './records';
@@ -50,6 +52,9 @@ export function readSavedComposition(
     const key = getCompositionKey(id);
     const result = await readRecord(storage, key, compositionRecordSchema);
     if (result.status === 'valid') {
+      if (selectUnreadableRecords(getState()).some(record => record.key === key)) {
+        dispatch(unreadableRecordCleared(key));
+      }
       const { composition, cycleShape } = result.value;
       // The listed shape has the current name.
       const listedShape = findCycleShape(getState().cycleShapes, cycleShape.id);
@@ -133,5 +138,6 @@ export function removeComposition(id: string): LibraryThunk<Promise<void>> {
   return async (dispatch, _, { storage }) => {
     await storage.removeItem(getCompositionKey(id));
     dispatch(removeSummary(id));
+    dispatch(unreadableRecordCleared(getCompositionKey(id)));
   };
 }

@@ -1,4 +1,6 @@
+import { createFileName } from '../export/fileName';
 import type { FileService } from '../export/fileService';
+import { writeShareDirectory } from '../export/shareDirectory';
 import type { ShareService } from '../export/shareService';
 import type { DocumentPicker } from './documentPicker';
 import {
@@ -11,16 +13,16 @@ import {
 import type { LibraryThunk } from './librarySlice';
 import type { CompositionWithShape } from './schemas';
 
-/** Writes the file to the cache, in place of the last one shared, and opens the share sheet. */
+/** Writes the file to the cache and opens the share sheet. */
 export function shareLarasFile(
   record: CompositionWithShape,
 ): LibraryThunk<Promise<void>, { files: FileService; share: ShareService }> {
   return async (_, __, { files, share }) => {
-    const directory = `${files.cacheDirectory}/shared`;
-    const path = `${directory}/${record.composition.id}.${LARAS_EXTENSION}`;
-    await files.removeDirectory(directory);
-    await files.createDirectory(directory);
-    await files.writeText(path, serializeLarasFile(record));
+    const path = await writeShareDirectory(files, async directory => {
+      const filePath = `${directory}/${createFileName(record.composition.name, LARAS_EXTENSION)}`;
+      await files.writeText(filePath, serializeLarasFile(record));
+      return filePath;
+    });
     await share.shareFiles([path], LARAS_MIME_TYPE);
   };
 }

@@ -1,7 +1,7 @@
 import { createUuid } from '../../utils/createUuid';
 import { changeCycle } from '../composition/changeCycle';
 import type { Composition } from '../composition/composition';
-import { rewriteHistory } from '../composition/compositionSlice';
+import { rewriteHistory, selectComposition } from '../composition/compositionSlice';
 import { areCyclesEqual, type Cycle, type CycleShape } from '../cycle/cycleShape';
 import { customShapesChanged, selectCustomShapes } from '../cycle/cycleShapesSlice';
 import { BUILTIN_SHAPES, findCycleShape, LANCARAN } from '../cycle/forms';
@@ -59,8 +59,16 @@ export function renameCycleShape(id: string, requestedName: string): LibraryThun
   };
 }
 
-export function selectSummariesUsingShape(state: WithLibrary, id: string): CompositionSummary[] {
+function selectSummariesUsingShape(state: WithLibrary, id: string): CompositionSummary[] {
   return selectSummaries(state).filter(summary => summary.cycleShapeId === id);
+}
+
+/** Returns the names of the compositions on the shape, the open one included. */
+export function selectNamesUsingShape(state: LibraryRootState, id: string): string[] {
+  const open = selectComposition(state);
+  const saved = selectSummariesUsingShape(state, id);
+  const isOpenUnlisted = open.cycleShapeId === id && !saved.some(summary => summary.id === open.id);
+  return [...(isOpenUnlisted ? [open] : []), ...saved].map(composition => composition.name);
 }
 
 /** Moves the shape's compositions to Lancaran, then removes it. A failed write keeps the shape. */

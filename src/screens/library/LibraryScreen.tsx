@@ -1,6 +1,80 @@
-import type { ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { spacing } from '../../components/theme';
+import { useAppSelector } from '../../context/store';
+import type { CycleShape } from '../../modules/cycle/cycleShape';
+import { selectCustomShapes } from '../../modules/cycle/cycleShapesSlice';
+import { selectSummaries } from '../../modules/library/librarySlice';
+import type { CompositionSummary } from '../../modules/library/schemas';
+import { AboutSheet } from './AboutSheet';
+import { CompositionMenu, ShapeMenu } from './ItemMenus';
+import { LibraryList } from './LibraryList';
+import { Preview, type PreviewSource } from './Preview';
+import { useCompositionCommands } from './useCompositionCommands';
+import { useShapeCommands } from './useShapeCommands';
+
+const SEARCH_MIN_ITEM_COUNT = 8;
 
 export function LibraryScreen(): ReactElement {
-  return <Screen title="Library" />;
+  const isLong = useAppSelector(
+    state =>
+      selectSummaries(state).length + selectCustomShapes(state).length >= SEARCH_MIN_ITEM_COUNT,
+  );
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const [preview, setPreview] = useState<PreviewSource | null>(null);
+  const [menuSummary, setMenuSummary] = useState<CompositionSummary | null>(null);
+  const [menuShape, setMenuShape] = useState<CycleShape | null>(null);
+  const [isAboutOpen, setIsAboutOpen] = useState(false);
+  const compositionCommands = useCompositionCommands(setPreview);
+  const shapeCommands = useShapeCommands(setPreview);
+
+  const cardActions = useMemo(() => {
+    const stopPreview = (): void => setPreview(null);
+    return {
+      compositionActions: { ...compositionCommands, stopPreview, showMenu: setMenuSummary },
+      shapeActions: { ...shapeCommands, stopPreview, showMenu: setMenuShape },
+    };
+  }, [compositionCommands, shapeCommands]);
+  const showAbout = useCallback(() => setIsAboutOpen(true), []);
+
+  return (
+    <Screen title="Library">
+      {(isLong || query !== '') && (
+        <View style={styles.search}>
+          <TextField
+            label="Search your library"
+            isLabelHidden
+            placeholder="Search your library"
+            value={query}
+            onChangeText={setQuery}
+            autoCorrect={false}
+            autoCapitalize="none"
+            clearButtonMode="always"
+            returnKeyType="search"
+          />
+        </View>
+      )}
+      <LibraryList query={deferredQuery} onAboutPress={showAbout} {...cardActions} />
+
+      {preview && <Preview source={preview} />}
+      {menuSummary && (
+        <CompositionMenu
+          item={menuSummary}
+          commands={compositionCommands}
+          onClose={() => setMenuSummary(null)}
+        />
+      )}
+      {menuShape && (
+        <ShapeMenu item={menuShape} commands={shapeCommands} onClose={() => setMenuShape(null)} />
+      )}
+      {isAboutOpen && <AboutSheet onClose={() => setIsAboutOpen(false)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});
