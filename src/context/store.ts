@@ -11,6 +11,7 @@ import { cycleShapesSlice } from '../modules/cycle/cycleShapesSlice';
 import { editorSlice } from '../modules/editor/editorSlice';
 import { kotekanSlice } from '../modules/kotekan/kotekanSlice';
 import { librarySlice } from '../modules/library/librarySlice';
+import { notationSlice } from '../modules/notation/notationSlice';
 import { playSlice } from '../modules/play/playSlice';
 import { playbackSlice } from '../modules/playback/playbackSlice';
 import { practiceSlice } from '../modules/practice/practiceSlice';
@@ -24,6 +25,7 @@ const rootReducer = combineSlices(
   editorSlice,
   kotekanSlice,
   librarySlice,
+  notationSlice,
   playSlice,
   playbackSlice,
   practiceSlice,

@@ -1,11 +1,11 @@
 import { formatCount } from '../../utils/text';
+import { GATRA_BEAT_COUNT } from '../arrangement/gatra';
 import { MAX_COMPOSITION_BEAT_COUNT } from '../composition/composition';
 import { getBeatStrokes, type Cycle } from '../cycle/cycleShape';
 import { findBuiltinShape } from '../cycle/forms';
 import { getEndBeat, getLastGonganLines, placeTokens, type PlacedLine } from './placeLines';
 import type { MelodyLine } from './readMelodyLines';
 
-const GATRA_BEAT_COUNT = 4;
 const SHORTEST_DURATION = 0.25;
 
 function describeCycle(cycle: Cycle): string {

@@ -1,3 +1,5 @@
+import { GATRA_BEAT_COUNT } from '../arrangement/gatra';
+
 /** A sign such as "2x" or "twice". */
 export interface Repeat {
   readonly count: number;
@@ -14,8 +16,6 @@ export interface LineParts {
   readonly remark: string;
   readonly repeat: Repeat | null;
 }
-
-const GATRA_BEAT_COUNT = 4;
 
 const LABEL_WORD =
   /\b(buka|buko|intro|[ou]mpak|ngelik|lik|merong|[mi]{1,2}nggah|suwuk|balungan|gongan|saron|demung|slenth?em|peking|bonang|kenong|kempul|keth?uk|kendh?ang|gong)\b/;

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { SectionHeader } from '../../components/SectionHeader';
+import { TextField } from '../../components/TextField';
+import { useLayout } from '../../context/LayoutProvider';
+import { useShowMessage } from '../../context/MessageProvider';
+
+const EXAMPLE_TEXT = `Lancaran Ricik-Ricik, sléndro manyura
+.3.5 .6.5 .6.5 .1'.(6) 2x
+.3.2 .3.2 .3.2 .1'.(6) 2x`;
+
+interface Props {
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function NotationInput({ text, onChange }: Props): ReactElement {
+  const { isLarge } = useLayout();
+  const showMessage = useShowMessage();
+  const clearText = (): void => {
+    onChange('');
+    showMessage('Notation cleared', { label: 'Undo', onPress: () => onChange(text) });
+  };
+
+  return (
+    <View>
+      <SectionHeader title="Your notation">
+        <Button
+          variant="plain"
+          size="small"
+          label={text === '' ? 'Try an example' : 'Clear'}
+          onPress={text === '' ? () => onChange(EXAMPLE_TEXT) : clearText}
+          style={styles.action}
+        />
+      </SectionHeader>
+      <TextField
+        label="Your notation"
+        isLabelHidden
+        placeholder={'Paste or type a melody in numbers\n\n.6.5 .3.2 .3.2 .6.(5)'}
+        value={text}
+        onChangeText={onChange}
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+        smartInsertDelete={false}
+        style={[styles.input, isLarge && styles.largeInput]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: 0, minWidth: 44, justifyContent: 'flex-end' },
+  input: { height: 156, lineHeight: 24, textAlignVertical: 'top' },
+  largeInput: { height: 340 },
+});
