@@ -71,7 +71,11 @@ function writeAndroidImages(): void {
   // The 288 dp canvas of Android's splash icon. The system scales it to other densities.
   writeImage(
     `${ANDROID_RESOURCES}/drawable-xxhdpi/launch_gong.png`,
-    renderLayers(['gong'], 288 * ANDROID_SCALES.xxhdpi, (ICON_VIEW_SIZE * 288) / LAUNCH_IMAGE_POINTS),
+    renderLayers(
+      ['gong'],
+      288 * ANDROID_SCALES.xxhdpi,
+      (ICON_VIEW_SIZE * 288) / LAUNCH_IMAGE_POINTS,
+    ),
   );
 }
 

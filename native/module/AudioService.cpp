@@ -15,7 +15,8 @@ AudioService::AudioService(std::unique_ptr<AudioDevice> device, InstrumentMapper
     : loader_(std::move(mapInstrument)),
       engine_(loader_.getBank()),
       device_(std::move(device)),
-      deviceController_(engine_, *device_, [this] { endPlayback(PlaybackEndReason::kInterrupted); }),
+      deviceController_(engine_, *device_,
+                        [this] { endPlayback(PlaybackEndReason::kInterrupted); }),
       bounceQueue_(loader_) {
   deviceThread_->postTask([this] {
     // A stopped thread drops its tasks, so a late event never reaches a destroyed `this`.

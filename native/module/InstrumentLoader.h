@@ -10,7 +10,8 @@
 
 namespace laras {
 
-/** Adds one instrument from the app's bundle to `bank`. Returns false if it is missing or invalid. */
+/** Adds one instrument from the app's bundle to `bank`. Returns false if it is missing or invalid.
+ */
 using InstrumentMapper = std::function<bool(SampleBank& bank, const std::string& instrument)>;
 
 /** A sample bank and the source of its instruments. Copies share the bank. */

@@ -29,5 +29,12 @@ export function checkBundle(platform: 'ios' | 'android', entryFile: string): voi
     [],
   );
 
-  runCommand(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  runCommand(HERMES_COMPILER, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    `${bundlePath}.hbc`,
+    bundlePath,
+  ]);
 }

@@ -11,6 +11,8 @@ export const documentPickerMock = {
   saveDocuments: jest.fn(),
 };
 
-export function createPickerError(code: (typeof Picker.errorCodes)[keyof typeof Picker.errorCodes]) {
+export function createPickerError(
+  code: (typeof Picker.errorCodes)[keyof typeof Picker.errorCodes],
+) {
   return Object.assign(new Error(code), { code });
 }
