@@ -26,7 +26,6 @@ export function getPlayableNotes(voice: TrackVoice, tuning: Tuning): Note[] {
   }));
 }
 
-/** Returns the octaves, from low to high, in which the track has at least one note. */
-export function getPlayableOctaves(voice: TrackVoice, tuning: Tuning): number[] {
-  return [...new Set(getPlayableNotes(voice, tuning).map(note => note.octave))];
+export function hasSeveralOctaves(voice: TrackVoice, tuning: Tuning): boolean {
+  return new Set(getPlayableNotes(voice, tuning).map(note => note.octave)).size > 1;
 }

@@ -27,12 +27,11 @@ export function toggleBaseMuted(): Thunk<WithEditor> {
 /** Applies an edit of the gongan as one undo entry, then shows the gongan at `shownIndex`. */
 export function editGongan(
   label: string,
-  edit: (composition: Composition, cycle: Cycle) => Composition,
+  edit: (composition: Composition) => Composition,
   shownIndex: number,
 ): Thunk<WithEditor> {
   return (dispatch, getState) => {
-    const cycle = selectCycleShape(getState());
-    dispatch(editComposition(label, composition => edit(composition, cycle)));
+    dispatch(editComposition(label, edit));
     dispatch(gonganChosen(Math.min(shownIndex, selectComposition(getState()).gonganCount - 1)));
   };
 }

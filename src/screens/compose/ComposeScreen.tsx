@@ -1,6 +1,58 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
+import { useLayout } from '../../context/LayoutProvider';
+import { useAppSelector } from '../../context/store';
+import { usePlaybackPosition } from '../../context/usePlaybackPosition';
+import { useTransport } from '../../context/useTransport';
+import {
+  EDITOR_SOURCE_ID,
+  selectEditorSchedule,
+  selectTracks,
+} from '../../modules/editor/editorSelectors';
+import type { ComposeSheet } from './composeSheet';
+import { ComposeSheets } from './ComposeSheets';
+import { CompositionHeader } from './CompositionHeader';
+import { EmptyComposition } from './EmptyComposition';
+import { KeypadDock } from './KeypadDock';
+import { Toolbar } from './Toolbar';
+import { TrackList } from './TrackList';
+
+/** Below this height the composition's header scrolls away with the tracks. */
+const FIXED_HEADER_MIN_HEIGHT = 700;
+const HEADER_TOOLBAR_MIN_WIDTH = 720;
 
 export function ComposeScreen(): ReactElement {
-  return <Screen title="Compose" />;
+  const { width, height, isShort } = useLayout();
+  const [sheet, setSheet] = useState<ComposeSheet | null>(null);
+  const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
+  const openCount = useAppSelector(state => state.editor.openCount);
+  const transport = useTransport(EDITOR_SOURCE_ID, selectEditorSchedule);
+  const position = usePlaybackPosition(EDITOR_SOURCE_ID);
+
+  // Opening another composition stops the previous one.
+  useEffect(() => transport.stop, [transport.stop, openCount]);
+
+  const isHeaderFixed = height >= FIXED_HEADER_MIN_HEIGHT || !hasTracks;
+  const isToolbarInHeader = isShort && width >= HEADER_TOOLBAR_MIN_WIDTH;
+  const header = <CompositionHeader position={position} onOpenSheet={setSheet} />;
+  const toolbar = <Toolbar transport={transport} isInHeader={isToolbarInHeader} />;
+
+  return (
+    <Screen title="Compose" headerAccessory={isToolbarInHeader && toolbar}>
+      {isHeaderFixed && header}
+      {hasTracks ? (
+        <TrackList
+          key={openCount}
+          header={isHeaderFixed ? null : header}
+          position={position}
+          onOpenSheet={setSheet}
+        />
+      ) : (
+        <EmptyComposition onOpenSheet={setSheet} />
+      )}
+      <KeypadDock />
+      {!isToolbarInHeader && toolbar}
+      {sheet && <ComposeSheets sheet={sheet} transport={transport} onSheetChange={setSheet} />}
+    </Screen>
+  );
 }

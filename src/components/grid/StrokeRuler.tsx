@@ -1,0 +1,50 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { PlaybackPosition } from '../../context/usePlaybackPosition';
+import { getBeatStrokes, type Cycle } from '../../modules/cycle/cycleShape';
+import { StrokeGlyph } from '../wheel/StrokeGlyph';
+import { getCellOrigin, getGridLayout } from './gridLayout';
+import { Playhead } from './Playhead';
+
+const ROW_HEIGHT = 18;
+const PLAYHEAD_COLOR = 'rgba(237, 187, 95, 0.3)';
+
+interface Props {
+  cycle: Cycle;
+  /** The width of the step grids that it aligns with. */
+  width: number;
+  gonganIndex: number;
+  position: PlaybackPosition;
+}
+
+/** The cycle's strokes, one above each beat of the step grids. */
+export const StrokeRuler = memo(function Ruler({ cycle, width, gonganIndex, position }: Props): ReactElement {
+  const layout = useMemo(
+    () => getGridLayout({ width, beatCount: cycle.beats, subdivision: 1, size: 'compact' }, ROW_HEIGHT),
+    [width, cycle.beats],
+  );
+  return (
+    <View aria-hidden style={[styles.ruler, { width }]}>
+      <Playhead layout={layout} gonganIndex={gonganIndex} position={position} color={PLAYHEAD_COLOR} />
+      <View>
+        <Svg width={width} height={layout.height}>
+          {getBeatStrokes(cycle).map((stroke, index) => {
+            const { left, top } = getCellOrigin(layout, index);
+            return (
+              <StrokeGlyph
+                key={index}
+                stroke={stroke}
+                x={left + layout.cellWidth / 2}
+                y={top + ROW_HEIGHT / 2}
+                size={Math.min(ROW_HEIGHT, layout.cellWidth)}
+              />
+            );
+          })}
+        </Svg>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ ruler: { alignSelf: 'center' } });

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StrokeRuler } from '../../components/grid/StrokeRuler';
+import { Notice } from '../../components/Notice';
+import { spacing } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { CycleWheel } from '../../components/wheel/CycleWheel';
+import { MiniWheel } from '../../components/wheel/MiniWheel';
+import { useLayout } from '../../context/LayoutProvider';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import type { PlaybackPosition } from '../../context/usePlaybackPosition';
+import { selectCycleShape } from '../../modules/composition/selectCycleShape';
+import {
+  selectGonganIndex,
+  selectSilentNoteCount,
+  selectSoundingCycle,
+  selectTracks,
+} from '../../modules/editor/editorSelectors';
+import { replaceAllSilentNotes } from '../../modules/editor/trackThunks';
+import { TUNING_NAMES } from '../../modules/instruments/tuning';
+import { selectTuning } from '../../modules/settings/settingsSlice';
+import { formatCount } from '../../utils/text';
+import { getGridWidth, getScreenMargin } from './composeLayout';
+import type { OpenSheet } from './composeSheet';
+import { CompositionSummary } from './CompositionSummary';
+import { GonganBar } from './GonganBar';
+
+const MINI_WHEEL_SIZE = 46;
+const LARGE_WHEEL_SIZE = 148;
+
+interface Props {
+  position: PlaybackPosition;
+  onOpenSheet: OpenSheet;
+}
+
+function SilentNoteNotice(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const noteCount = useAppSelector(selectSilentNoteCount);
+  const tuning = useAppSelector(selectTuning);
+  return noteCount === 0 ? null : (
+    <Notice
+      text={`${formatCount(noteCount, 'note')} unused in ${TUNING_NAMES[tuning]}`}
+      action={{ label: 'Replace', onPress: () => dispatch(replaceAllSilentNotes()) }}
+    />
+  );
+}
+
+/** What is above the tracks: the wheel, name and actions, the gongan, and the stroke ruler. */
+export function CompositionHeader({ position, onOpenSheet }: Props): ReactElement {
+  const pane = useLayout();
+  const shape = useAppSelector(selectCycleShape);
+  const soundingCycle = useAppSelector(selectSoundingCycle);
+  const gonganIndex = useAppSelector(selectGonganIndex);
+  const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
+
+  const gonganBar = hasTracks && <GonganBar position={position} onOpenSheet={onOpenSheet} />;
+  return (
+    <View style={[styles.header, { paddingHorizontal: getScreenMargin(pane) }]}>
+      <View style={[styles.row, pane.isLarge && styles.largeRow]}>
+        <Touchable label="Change cycle" onPress={() => onOpenSheet({ kind: 'cycle' })}>
+          {pane.isLarge ? (
+            <View aria-hidden>
+              <CycleWheel cycle={soundingCycle} size={LARGE_WHEEL_SIZE} position={position} />
+            </View>
+          ) : (
+            <MiniWheel cycle={soundingCycle} size={MINI_WHEEL_SIZE} position={position} />
+          )}
+        </Touchable>
+        <View style={styles.details}>
+          <CompositionSummary onOpenSheet={onOpenSheet} />
+          {pane.isLarge && gonganBar}
+        </View>
+      </View>
+      {!pane.isLarge && gonganBar}
+      <SilentNoteNotice />
+      {hasTracks && (
+        <StrokeRuler cycle={shape} width={getGridWidth(pane)} gonganIndex={gonganIndex} position={position} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingBottom: spacing.sm - 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md - 2 },
+  largeRow: { gap: spacing.xl, paddingBottom: spacing.xs },
+  details: { flex: 1, gap: spacing.sm },
+});

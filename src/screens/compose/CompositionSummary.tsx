@@ -1,0 +1,66 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Save from 'lucide-react-native/icons/save';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useLibraryActions } from '../../components/library/useLibraryActions';
+import { Text } from '../../components/Text';
+import { colors, CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../context/LayoutProvider';
+import { useAppSelector } from '../../context/store';
+import { selectComposition, selectIsEdited } from '../../modules/composition/compositionSlice';
+import { selectCycleShape } from '../../modules/composition/selectCycleShape';
+import { isNarrowLayout } from './composeLayout';
+import type { OpenSheet } from './composeSheet';
+
+/** The composition's name and form, with Save, Export and the menu. */
+export function CompositionSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
+  const pane = useLayout();
+  const { saveOpenComposition } = useLibraryActions();
+  const name = useAppSelector(state => selectComposition(state).name);
+  const shape = useAppSelector(selectCycleShape);
+  const isEdited = useAppSelector(selectIsEdited);
+  const details = `${shape.name} · ${shape.beats} beats${isEdited ? ' · Edited' : ''}`;
+
+  return (
+    <View style={styles.summary}>
+      <Touchable
+        label={`${name}, ${details}`}
+        accessibilityHint="Changes the cycle"
+        onPress={() => onOpenSheet({ kind: 'cycle' })}
+        style={styles.texts}
+      >
+        <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+          {name}
+        </Text>
+        <Text variant="caption" color={colors.secondaryText} numberOfLines={2} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+          {details}
+        </Text>
+      </Touchable>
+      {isNarrowLayout(pane) ? (
+        <IconButton isFilled icon={Save} label="Save" onPress={() => saveOpenComposition()} />
+      ) : (
+        <Button size="small" label="Save" onPress={() => saveOpenComposition()} style={styles.save} />
+      )}
+      <IconButton isFilled icon={Share} label="Export" onPress={() => onOpenSheet({ kind: 'export' })} />
+      <IconButton
+        icon={EllipsisVertical}
+        label="Composition actions"
+        color={colors.secondaryText}
+        onPress={() => onOpenSheet({ kind: 'compositionMenu' })}
+        style={styles.menu}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 2 },
+  texts: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  save: { paddingHorizontal: spacing.md + 1 },
+  // The icon is narrow, so its touch target overlaps the screen's margin.
+  menu: { width: 36, marginLeft: -6, marginRight: -spacing.sm },
+});

@@ -1,0 +1,65 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../components/theme';
+import { createRange } from '../../utils/arrays';
+
+const ITEM_WIDTH = MIN_TOUCH_SIZE + spacing.sm - 2;
+
+interface Props {
+  gonganCount: number;
+  shownIndex: number;
+  soundingIndex: number | null;
+  onPress: (gonganIndex: number) => void;
+}
+
+/** One chip per gongan, scrolled to keep the shown one in view. A dot marks the sounding one. */
+export function GonganChips({ gonganCount, shownIndex, soundingIndex, onPress }: Props): ReactElement {
+  const list = useRef<FlatList<number>>(null);
+  useEffect(() => {
+    list.current?.scrollToIndex({ index: shownIndex, viewPosition: 0.5, animated: false });
+  }, [shownIndex]);
+
+  return (
+    <FlatList
+      ref={list}
+      horizontal
+      role="radiogroup"
+      aria-label="Gongan"
+      showsHorizontalScrollIndicator={false}
+      data={createRange(gonganCount)}
+      keyExtractor={String}
+      windowSize={5}
+      getItemLayout={(_, index) => ({ index, offset: index * ITEM_WIDTH, length: ITEM_WIDTH })}
+      renderItem={({ index }) => (
+        <View style={styles.item}>
+          <Chip
+            label={`Gongan ${index + 1}`}
+            text={`${index + 1}`}
+            isSelected={index === shownIndex}
+            onPress={() => onPress(index)}
+            style={styles.chip}
+          />
+          {index === soundingIndex && <View style={styles.soundingDot} />}
+        </View>
+      )}
+      style={[styles.list, { width: gonganCount * ITEM_WIDTH }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 1 },
+  item: { width: ITEM_WIDTH, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: { width: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
+  soundingDot: {
+    position: 'absolute',
+    left: MIN_TOUCH_SIZE / 2 - 2,
+    bottom: spacing.sm,
+    width: 4,
+    height: 4,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+});

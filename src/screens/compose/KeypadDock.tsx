@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { Keypad } from '../../components/grid/Keypad';
+import { useStepPlayer } from '../../components/grid/useStepPlayer';
+import { useBackButton } from '../../components/useBackButton';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import { selectCycleShape } from '../../modules/composition/selectCycleShape';
+import { getTrackName } from '../../modules/composition/track';
+import { selectSelection, selectTracks } from '../../modules/editor/editorSelectors';
+import { selectionCleared } from '../../modules/editor/editorSlice';
+import { enterStep } from '../../modules/editor/stepThunks';
+import { loadInstruments } from '../../modules/playback/playbackSlice';
+import { selectTuning } from '../../modules/settings/settingsSlice';
+
+/** Shows the keypad while a step is selected. */
+export function KeypadDock(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const selection = useAppSelector(selectSelection);
+  const tracks = useAppSelector(selectTracks);
+  const cycle = useAppSelector(selectCycleShape);
+  const tuning = useAppSelector(selectTuning);
+  const playStep = useStepPlayer();
+  const isFocused = useIsFocused();
+
+  // Loads ahead, so that the first key sounds at once.
+  const instrument = selection?.track.instrument;
+  useEffect(() => {
+    if (instrument) {
+      void dispatch(loadInstruments([instrument]));
+    }
+  }, [dispatch, instrument]);
+
+  const closeKeypad = (): void => {
+    dispatch(selectionCleared());
+  };
+  useBackButton(closeKeypad, isFocused && selection !== null);
+
+  return (
+    selection && (
+      <Keypad
+        key={selection.track.id}
+        track={selection.track}
+        trackName={getTrackName(tracks, selection.track)}
+        stepIndex={selection.stepIndex}
+        cycle={cycle}
+        tuning={tuning}
+        onEnter={step => {
+          playStep(selection.track, step, tuning);
+          dispatch(enterStep(step));
+        }}
+        onDone={closeKeypad}
+      />
+    )
+  );
+}

@@ -1,0 +1,100 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Dices from 'lucide-react-native/icons/dices';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PlayButton } from '../../components/PlayButton';
+import { TempoControl } from '../../components/TempoControl';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
+import { useLayout } from '../../context/LayoutProvider';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import type { TransportControls } from '../../context/useTransport';
+import { editRedone, editUndone, selectComposition } from '../../modules/composition/compositionSlice';
+import { setTempo, toggleBaseMuted } from '../../modules/editor/compositionThunks';
+import { selectTracks } from '../../modules/editor/editorSelectors';
+import { gonganUnpinned } from '../../modules/editor/editorSlice';
+import { randomizeTracks } from '../../modules/editor/trackThunks';
+import { isNarrowLayout } from './composeLayout';
+import { ToolButton } from './ToolButton';
+
+interface Props {
+  transport: TransportControls;
+  isInHeader: boolean;
+}
+
+export function Toolbar({ transport, isInHeader }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const pane = useLayout();
+  const tempo = useAppSelector(state => selectComposition(state).tempo);
+  const isBaseMuted = useAppSelector(state => selectComposition(state).baseMuted);
+  const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
+  const undoLabel = useAppSelector(state => state.composition.undoEntries.at(-1)?.label);
+  const redoLabel = useAppSelector(state => state.composition.redoEntries.at(-1)?.label);
+  const isNarrow = isNarrowLayout(pane);
+
+  const togglePlayback = (): void => {
+    dispatch(gonganUnpinned());
+    transport.toggle();
+  };
+
+  return (
+    <View style={[styles.toolbar, isInHeader ? styles.inHeader : styles.docked, isNarrow && styles.narrow]}>
+      <PlayButton
+        subject="composition"
+        status={transport.status}
+        size={isNarrow || pane.isShort ? MIN_TOUCH_SIZE : undefined}
+        onPress={togglePlayback}
+      />
+      <TempoControl tempo={tempo} onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))} />
+      <View style={styles.tools}>
+        <ToolButton
+          icon={BellOff}
+          role="switch"
+          label="Mute base"
+          text={isNarrow ? 'Base' : undefined}
+          accessibilityHint="Silences the gong, kenong, kempul and kethuk of the cycle"
+          aria-checked={isBaseMuted}
+          color={isBaseMuted ? colors.danger : undefined}
+          onPress={() => dispatch(toggleBaseMuted())}
+        />
+        <ToolButton
+          icon={Dices}
+          label="Randomize all"
+          text={isNarrow ? 'Dice' : 'Random'}
+          disabled={!hasTracks}
+          onPress={() => dispatch(randomizeTracks(Math.random))}
+        />
+        <ToolButton
+          icon={Undo2}
+          label="Undo"
+          accessibilityHint={undoLabel}
+          disabled={undoLabel === undefined}
+          onPress={() => dispatch(editUndone())}
+        />
+        <ToolButton
+          icon={Redo2}
+          label="Redo"
+          accessibilityHint={redoLabel}
+          disabled={redoLabel === undefined}
+          onPress={() => dispatch(editRedone())}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  docked: {
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  inHeader: { width: 400 },
+  narrow: { gap: spacing.xs, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
+  tools: { flex: 1, flexDirection: 'row', maxWidth: 300 },
+});

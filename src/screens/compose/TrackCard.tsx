@@ -1,0 +1,94 @@
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StepGrid } from '../../components/grid/StepGrid';
+import { colors, getInstrumentColor, radii } from '../../components/theme';
+import { useLayout } from '../../context/LayoutProvider';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import type { PlaybackPosition } from '../../context/usePlaybackPosition';
+import { selectCycleShape } from '../../modules/composition/selectCycleShape';
+import type { Track } from '../../modules/composition/track';
+import { selectGonganIndex } from '../../modules/editor/editorSelectors';
+import { clearStep, moveCursor } from '../../modules/editor/stepThunks';
+import { selectTuning } from '../../modules/settings/settingsSlice';
+import { CARD_BORDER_WIDTH, CARD_GAP, CARD_PADDING, getScreenMargin, getTrackGridLayout } from './composeLayout';
+import type { OpenSheet } from './composeSheet';
+import { TrackHeader } from './TrackHeader';
+
+const SELECTED_BORDER_ALPHA_HEX = '70';
+
+interface Props {
+  track: Track;
+  name: string;
+  isAudible: boolean;
+  selectedStepIndex: number | null;
+  position: PlaybackPosition;
+  onOpenSheet: OpenSheet;
+}
+
+export const TrackCard = memo(function Card(props: Props): ReactElement {
+  const { track, name, isAudible, selectedStepIndex, position, onOpenSheet } = props;
+  const dispatch = useAppDispatch();
+  const pane = useLayout();
+  const tuning = useAppSelector(selectTuning);
+  const gonganIndex = useAppSelector(selectGonganIndex);
+  const { beats } = useAppSelector(selectCycleShape);
+
+  const isSelected = selectedStepIndex !== null;
+  const layout = useMemo(
+    () => getTrackGridLayout(pane, beats, track.subdivision, isSelected),
+    [pane, beats, track.subdivision, isSelected],
+  );
+  const handleStepPress = useCallback(
+    (stepIndex: number) => dispatch(moveCursor(track.id, stepIndex)),
+    [dispatch, track.id],
+  );
+  const handleStepClear = useCallback(
+    (stepIndex: number) => dispatch(clearStep(track.id, stepIndex)),
+    [dispatch, track.id],
+  );
+
+  return (
+    <View
+      style={[
+        styles.card,
+        { marginHorizontal: getScreenMargin(pane) },
+        isSelected && { borderColor: getInstrumentColor(track.instrument) + SELECTED_BORDER_ALPHA_HEX },
+      ]}
+    >
+      <TrackHeader
+        trackId={track.id}
+        name={name}
+        instrument={track.instrument}
+        subdivision={track.subdivision}
+        volume={track.volume}
+        muted={track.muted}
+        solo={track.solo}
+        onOpenSheet={onOpenSheet}
+      />
+      <StepGrid
+        track={track}
+        trackName={name}
+        layout={layout}
+        gonganIndex={gonganIndex}
+        tuning={tuning}
+        isAudible={isAudible}
+        selectedStepIndex={selectedStepIndex}
+        position={position}
+        onStepPress={handleStepPress}
+        onStepClear={handleStepClear}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    marginBottom: CARD_GAP,
+    paddingHorizontal: CARD_PADDING,
+    paddingBottom: CARD_PADDING,
+    borderWidth: CARD_BORDER_WIDTH,
+    borderColor: colors.surface,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,98 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { getCellOrigin } from '../../components/grid/gridLayout';
+import { Text } from '../../components/Text';
+import { colors, spacing } from '../../components/theme';
+import { useLayout } from '../../context/LayoutProvider';
+import { useAppSelector } from '../../context/store';
+import type { PlaybackPosition } from '../../context/usePlaybackPosition';
+import { MAX_TRACK_COUNT } from '../../modules/composition/composition';
+import { selectCycleShape } from '../../modules/composition/selectCycleShape';
+import { getAudibleTracks, getTrackName, type Track } from '../../modules/composition/track';
+import { selectSelection, selectTracks } from '../../modules/editor/editorSelectors';
+import { CARD_HEADER_HEIGHT, getCardHeight, getTrackGridLayout } from './composeLayout';
+import type { OpenSheet } from './composeSheet';
+import { TrackCard } from './TrackCard';
+import { useScrollToReveal, type Span } from './useScrollToReveal';
+
+/** Viewports of cards to keep mounted: the visible one, and one on each side. */
+const WINDOW_SIZE = 3;
+
+interface Props {
+  /** Scrolls with the tracks. */
+  header: ReactElement | null;
+  position: PlaybackPosition;
+  onOpenSheet: OpenSheet;
+}
+
+export function TrackList({ header, position, onOpenSheet }: Props): ReactElement {
+  const pane = useLayout();
+  const tracks = useAppSelector(selectTracks);
+  const selection = useAppSelector(selectSelection);
+  const { beats } = useAppSelector(selectCycleShape);
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  const audibleTracks = getAudibleTracks(tracks);
+  const grids = tracks.map(track =>
+    getTrackGridLayout(pane, beats, track.subdivision, track === selection?.track),
+  );
+  const getCardTop = (index: number): number =>
+    grids.slice(0, index).reduce((top, grid) => top + getCardHeight(grid), headerHeight);
+
+  /** Returns the selected cell's row, with room above for the card's header. */
+  const getSelectionSpan = (): Span | null => {
+    if (!selection) {
+      return null;
+    }
+    const index = tracks.indexOf(selection.track);
+    const grid = grids[index];
+    const top = getCardTop(index) + getCellOrigin(grid, selection.stepIndex % grid.cellCount).top;
+    return { top, bottom: top + CARD_HEADER_HEIGHT + grid.cellHeight + spacing.lg };
+  };
+  const scrollProps = useScrollToReveal<Track>(getSelectionSpan());
+
+  return (
+    <FlatList
+      {...scrollProps}
+      data={tracks}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      windowSize={WINDOW_SIZE}
+      getItemLayout={(_, index) => ({ index, offset: getCardTop(index), length: getCardHeight(grids[index]) })}
+      ListHeaderComponent={
+        <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
+      }
+      renderItem={({ item: track }) => (
+        <TrackCard
+          track={track}
+          name={getTrackName(tracks, track)}
+          isAudible={audibleTracks.includes(track)}
+          selectedStepIndex={track === selection?.track ? selection.stepIndex : null}
+          position={position}
+          onOpenSheet={onOpenSheet}
+        />
+      )}
+      ListFooterComponentStyle={styles.footer}
+      ListFooterComponent={
+        tracks.length < MAX_TRACK_COUNT ? (
+          <Button
+            size="small"
+            icon={Plus}
+            label="Add an instrument"
+            onPress={() => onOpenSheet({ kind: 'addTrack' })}
+          />
+        ) : (
+          <Text variant="caption" color={colors.secondaryText}>
+            A composition holds up to {MAX_TRACK_COUNT} tracks.
+          </Text>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: spacing.lg },
+});

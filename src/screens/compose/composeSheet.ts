@@ -1,0 +1,17 @@
+import type { Track } from '../../modules/composition/track';
+
+export type TrackSheetKind = 'trackOptions' | 'subdivision' | 'changeInstrument';
+
+/** The one sheet that is open over Compose. */
+export type ComposeSheet =
+  | { readonly kind: 'addTrack' | 'cycle' | 'compositionMenu' | 'export' }
+  | { readonly kind: 'gonganMenu'; readonly gonganIndex: number }
+  | { readonly kind: TrackSheetKind; readonly trackId: string };
+
+export type OpenSheet = (sheet: ComposeSheet) => void;
+
+export interface TrackSheetProps {
+  track: Track;
+  name: string;
+  onClose: () => void;
+}
