@@ -19,14 +19,25 @@ interface Props {
 }
 
 /** The cycle's strokes, one above each beat of the step grids. */
-export const StrokeRuler = memo(function Ruler({ cycle, width, gonganIndex, position }: Props): ReactElement {
+export const StrokeRuler = memo(function Ruler({
+  cycle,
+  width,
+  gonganIndex,
+  position,
+}: Props): ReactElement {
   const layout = useMemo(
-    () => getGridLayout({ width, beatCount: cycle.beats, subdivision: 1, size: 'compact' }, ROW_HEIGHT),
+    () =>
+      getGridLayout({ width, beatCount: cycle.beats, subdivision: 1, size: 'compact' }, ROW_HEIGHT),
     [width, cycle.beats],
   );
   return (
     <View aria-hidden style={[styles.ruler, { width }]}>
-      <Playhead layout={layout} gonganIndex={gonganIndex} position={position} color={PLAYHEAD_COLOR} />
+      <Playhead
+        layout={layout}
+        gonganIndex={gonganIndex}
+        position={position}
+        color={PLAYHEAD_COLOR}
+      />
       <View>
         <Svg width={width} height={layout.height}>
           {getBeatStrokes(cycle).map((stroke, index) => {

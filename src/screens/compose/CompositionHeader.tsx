@@ -74,7 +74,12 @@ export function CompositionHeader({ position, onOpenSheet }: Props): ReactElemen
       {!pane.isLarge && gonganBar}
       <SilentNoteNotice />
       {hasTracks && (
-        <StrokeRuler cycle={shape} width={getGridWidth(pane)} gonganIndex={gonganIndex} position={position} />
+        <StrokeRuler
+          cycle={shape}
+          width={getGridWidth(pane)}
+          gonganIndex={gonganIndex}
+          position={position}
+        />
       )}
     </View>
   );

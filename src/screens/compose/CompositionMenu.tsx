@@ -34,7 +34,8 @@ export function CompositionMenu({ onClose }: { onClose: () => void }): ReactElem
           label: 'Paste notation',
           description: 'Turn a line of numbers into a piece',
           icon: ClipboardPaste,
-          onPress: () => navigation.navigate('Library', { screen: 'PasteNotation', initial: false }),
+          onPress: () =>
+            navigation.navigate('Library', { screen: 'PasteNotation', initial: false }),
         },
         {
           label: 'Load a piece',

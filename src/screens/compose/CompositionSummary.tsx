@@ -36,16 +36,31 @@ export function CompositionSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }):
         <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
           {name}
         </Text>
-        <Text variant="caption" color={colors.secondaryText} numberOfLines={2} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+        <Text
+          variant="caption"
+          color={colors.secondaryText}
+          numberOfLines={2}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        >
           {details}
         </Text>
       </Touchable>
       {isNarrowLayout(pane) ? (
         <IconButton isFilled icon={Save} label="Save" onPress={() => saveOpenComposition()} />
       ) : (
-        <Button size="small" label="Save" onPress={() => saveOpenComposition()} style={styles.save} />
+        <Button
+          size="small"
+          label="Save"
+          onPress={() => saveOpenComposition()}
+          style={styles.save}
+        />
       )}
-      <IconButton isFilled icon={Share} label="Export" onPress={() => onOpenSheet({ kind: 'export' })} />
+      <IconButton
+        isFilled
+        icon={Share}
+        label="Export"
+        onPress={() => onOpenSheet({ kind: 'export' })}
+      />
       <IconButton
         icon={EllipsisVertical}
         label="Composition actions"

@@ -1,11 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useLibraryActions } from '../../components/library/useLibraryActions';
-import { PlayButton } from '../../components/PlayButton';
 import { Sheet } from '../../components/Sheet';
-import { spacing } from '../../components/theme';
 import { CycleEditor } from '../../components/wheel/CycleEditor';
 import { CyclePicker } from '../../components/wheel/CyclePicker';
 import { useShowMessage } from '../../context/MessageProvider';
@@ -18,6 +15,7 @@ import type { CycleShape } from '../../modules/cycle/cycleShape';
 import { applyCycleShape, reshapeCycle } from '../../modules/editor/compositionThunks';
 import { EDITOR_SOURCE_ID } from '../../modules/editor/editorSelectors';
 import { draftCycleChanged } from '../../modules/editor/editorSlice';
+import { TransportFooter } from './TransportFooter';
 
 const TOO_LONG_MESSAGE = `With that cycle your notes would run past ${MAX_COMPOSITION_BEAT_COUNT} beats. Delete a gongan first.`;
 
@@ -42,7 +40,8 @@ export function CycleSheet({ transport, onClose }: Props): ReactElement {
       showMessage(TOO_LONG_MESSAGE);
     }
   };
-  const runAfterConfirming = (run: () => void): void => (draftCycle ? setPendingAction({ run }) : run());
+  const runAfterConfirming = (run: () => void): void =>
+    draftCycle ? setPendingAction({ run }) : run();
 
   const saveDraft = async (onSaved: () => void): Promise<void> => {
     setPendingAction(null);
@@ -65,17 +64,19 @@ export function CycleSheet({ transport, onClose }: Props): ReactElement {
         subtitle={draftCycle ? `${shape.name}, reshaped` : shape.name}
         onClose={() => runAfterConfirming(onClose)}
         footer={
-          <View style={styles.footer}>
-            <PlayButton subject="composition" status={transport.status} size={50} onPress={transport.toggle} />
+          <TransportFooter transport={transport}>
             {draftCycle ? (
-              <Button variant="primary" label="Save shape" onPress={() => saveDraft(onClose)} style={styles.action} />
+              <Button variant="primary" label="Save shape" onPress={() => saveDraft(onClose)} />
             ) : (
-              <Button label="Done" onPress={onClose} style={styles.action} />
+              <Button label="Done" onPress={onClose} />
             )}
-          </View>
+          </TransportFooter>
         }
       >
-        <CyclePicker shapeId={draftCycle ? null : shape.id} onChange={next => runAfterConfirming(() => applyShape(next))} />
+        <CyclePicker
+          shapeId={draftCycle ? null : shape.id}
+          onChange={next => runAfterConfirming(() => applyShape(next))}
+        />
         <CycleEditor
           cycle={draftCycle ?? shape}
           position={position}
@@ -91,7 +92,11 @@ export function CycleSheet({ transport, onClose }: Props): ReactElement {
           title="Keep this cycle?"
           message={`Save it as a shape of your own, or discard your changes to ${shape.name}.`}
           choices={[
-            { label: 'Save shape', variant: 'primary', onPress: () => saveDraft(pendingAction.run) },
+            {
+              label: 'Save shape',
+              variant: 'primary',
+              onPress: () => saveDraft(pendingAction.run),
+            },
             { label: 'Discard', variant: 'danger', onPress: () => discardDraft(pendingAction.run) },
           ]}
           onCancel={() => setPendingAction(null)}
@@ -100,8 +105,3 @@ export function CycleSheet({ transport, onClose }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  action: { flex: 1 },
-});

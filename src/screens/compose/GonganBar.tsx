@@ -15,7 +15,12 @@ import { getMaxGonganCount, growComposition } from '../../modules/composition/ed
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import { editGongan } from '../../modules/editor/compositionThunks';
 import { selectGonganIndex, selectIsFollowingPlayback } from '../../modules/editor/editorSelectors';
-import { gonganChosen, gonganFollowed, gonganLoopToggled, gonganUnpinned } from '../../modules/editor/editorSlice';
+import {
+  gonganChosen,
+  gonganFollowed,
+  gonganLoopToggled,
+  gonganUnpinned,
+} from '../../modules/editor/editorSlice';
 import type { OpenSheet } from './composeSheet';
 import { GonganChips } from './GonganChips';
 
@@ -54,7 +59,11 @@ export function GonganBar({ position, onOpenSheet }: Props): ReactElement {
       return;
     }
     dispatch(
-      editGongan('Add gongan', composition => growComposition(composition, shape, gonganCount + 1), gonganCount),
+      editGongan(
+        'Add gongan',
+        composition => growComposition(composition, shape, gonganCount + 1),
+        gonganCount,
+      ),
     );
   };
 
@@ -74,7 +83,12 @@ export function GonganBar({ position, onOpenSheet }: Props): ReactElement {
         </Text>
       </View>
       <View style={styles.chips}>
-        <GonganChips gonganCount={gonganCount} shownIndex={gonganIndex} soundingIndex={soundingIndex} onPress={showGongan} />
+        <GonganChips
+          gonganCount={gonganCount}
+          shownIndex={gonganIndex}
+          soundingIndex={soundingIndex}
+          onPress={showGongan}
+        />
         <Chip label="Add gongan" text="+" onPress={addGongan} />
       </View>
       {gonganCount > 1 && (

@@ -14,7 +14,12 @@ interface Props {
 }
 
 /** One chip per gongan, scrolled to keep the shown one in view. A dot marks the sounding one. */
-export function GonganChips({ gonganCount, shownIndex, soundingIndex, onPress }: Props): ReactElement {
+export function GonganChips({
+  gonganCount,
+  shownIndex,
+  soundingIndex,
+  onPress,
+}: Props): ReactElement {
   const list = useRef<FlatList<number>>(null);
   useEffect(() => {
     list.current?.scrollToIndex({ index: shownIndex, viewPosition: 0.5, animated: false });

@@ -33,7 +33,13 @@ export function GonganMenu({ gonganIndex, onClose }: Props): ReactElement {
   const applyEdit = (label: string, edit: typeof clearGongan, shownIndex = gonganIndex): void =>
     dispatch(editGongan(label, composition => edit(composition, cycle, gonganIndex), shownIndex));
   const moveTo = (toIndex: number): void =>
-    dispatch(editGongan('Move gongan', composition => moveGongan(composition, cycle, gonganIndex, toIndex), toIndex));
+    dispatch(
+      editGongan(
+        'Move gongan',
+        composition => moveGongan(composition, cycle, gonganIndex, toIndex),
+        toIndex,
+      ),
+    );
 
   return (
     <MenuSheet

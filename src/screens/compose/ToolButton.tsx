@@ -24,7 +24,13 @@ export function ToolButton({
   return (
     <Touchable label={label} style={[styles.button, style]} {...props}>
       <ToolIcon size={20} color={color} />
-      <Text color={color} maxFontSizeMultiplier={1.1} numberOfLines={1} adjustsFontSizeToFit style={styles.text}>
+      <Text
+        color={color}
+        maxFontSizeMultiplier={1.1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.text}
+      >
         {text}
       </Text>
     </Touchable>
@@ -32,6 +38,13 @@ export function ToolButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   text: { fontFamily: fonts.semiBold, fontSize: 10.5, lineHeight: 14 },
 });

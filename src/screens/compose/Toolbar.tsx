@@ -10,7 +10,11 @@ import { colors, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import type { TransportControls } from '../../context/useTransport';
-import { editRedone, editUndone, selectComposition } from '../../modules/composition/compositionSlice';
+import {
+  editRedone,
+  editUndone,
+  selectComposition,
+} from '../../modules/composition/compositionSlice';
 import { setTempo, toggleBaseMuted } from '../../modules/editor/compositionThunks';
 import { selectTracks } from '../../modules/editor/editorSelectors';
 import { gonganUnpinned } from '../../modules/editor/editorSlice';
@@ -39,14 +43,23 @@ export function Toolbar({ transport, isInHeader }: Props): ReactElement {
   };
 
   return (
-    <View style={[styles.toolbar, isInHeader ? styles.inHeader : styles.docked, isNarrow && styles.narrow]}>
+    <View
+      style={[
+        styles.toolbar,
+        isInHeader ? styles.inHeader : styles.docked,
+        isNarrow && styles.narrow,
+      ]}
+    >
       <PlayButton
         subject="composition"
         status={transport.status}
         size={isNarrow || pane.isShort ? MIN_TOUCH_SIZE : undefined}
         onPress={togglePlayback}
       />
-      <TempoControl tempo={tempo} onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))} />
+      <TempoControl
+        tempo={tempo}
+        onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))}
+      />
       <View style={styles.tools}>
         <ToolButton
           icon={BellOff}

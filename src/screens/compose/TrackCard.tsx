@@ -10,7 +10,13 @@ import type { Track } from '../../modules/composition/track';
 import { selectGonganIndex } from '../../modules/editor/editorSelectors';
 import { clearStep, moveCursor } from '../../modules/editor/stepThunks';
 import { selectTuning } from '../../modules/settings/settingsSlice';
-import { CARD_BORDER_WIDTH, CARD_GAP, CARD_PADDING, getScreenMargin, getTrackGridLayout } from './composeLayout';
+import {
+  CARD_BORDER_WIDTH,
+  CARD_GAP,
+  CARD_PADDING,
+  getScreenMargin,
+  getTrackGridLayout,
+} from './composeLayout';
 import type { OpenSheet } from './composeSheet';
 import { TrackHeader } from './TrackHeader';
 
@@ -52,7 +58,9 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
       style={[
         styles.card,
         { marginHorizontal: getScreenMargin(pane) },
-        isSelected && { borderColor: getInstrumentColor(track.instrument) + SELECTED_BORDER_ALPHA_HEX },
+        isSelected && {
+          borderColor: getInstrumentColor(track.instrument) + SELECTED_BORDER_ALPHA_HEX,
+        },
       ]}
     >
       <TrackHeader

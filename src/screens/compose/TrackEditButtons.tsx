@@ -28,7 +28,9 @@ export function TrackEditButtons({ track, name, onClose }: TrackSheetProps): Rea
     dispatch(editComposition('Move track', composition => moveTrack(composition, index, toIndex)));
   const handleDuplicate = (): void => {
     onClose();
-    dispatch(editComposition('Duplicate track', composition => duplicateTrack(composition, track.id)));
+    dispatch(
+      editComposition('Duplicate track', composition => duplicateTrack(composition, track.id)),
+    );
   };
   const handleClear = (): void => {
     onClose();
@@ -43,11 +45,44 @@ export function TrackEditButtons({ track, name, onClose }: TrackSheetProps): Rea
 
   return (
     <View style={styles.buttons}>
-      <ToolButton icon={ArrowUp} label="Move up" text="Up" disabled={index === 0} onPress={() => moveTo(index - 1)} style={styles.button} />
-      <ToolButton icon={ArrowDown} label="Move down" text="Down" disabled={index === tracks.length - 1} onPress={() => moveTo(index + 1)} style={styles.button} />
-      <ToolButton icon={Copy} label="Duplicate" disabled={tracks.length >= MAX_TRACK_COUNT} onPress={handleDuplicate} style={styles.button} />
-      <ToolButton icon={Eraser} label="Clear notes" text="Clear" disabled={countNotes(track) === 0} onPress={handleClear} style={styles.button} />
-      <ToolButton icon={Trash2} label="Remove" color={colors.danger} onPress={handleRemove} style={styles.button} />
+      <ToolButton
+        icon={ArrowUp}
+        label="Move up"
+        text="Up"
+        disabled={index === 0}
+        onPress={() => moveTo(index - 1)}
+        style={styles.button}
+      />
+      <ToolButton
+        icon={ArrowDown}
+        label="Move down"
+        text="Down"
+        disabled={index === tracks.length - 1}
+        onPress={() => moveTo(index + 1)}
+        style={styles.button}
+      />
+      <ToolButton
+        icon={Copy}
+        label="Duplicate"
+        disabled={tracks.length >= MAX_TRACK_COUNT}
+        onPress={handleDuplicate}
+        style={styles.button}
+      />
+      <ToolButton
+        icon={Eraser}
+        label="Clear notes"
+        text="Clear"
+        disabled={countNotes(track) === 0}
+        onPress={handleClear}
+        style={styles.button}
+      />
+      <ToolButton
+        icon={Trash2}
+        label="Remove"
+        color={colors.danger}
+        onPress={handleRemove}
+        style={styles.button}
+      />
     </View>
   );
 }

@@ -34,7 +34,13 @@ export const TrackHeader = memo(function Header(props: Props): ReactElement {
         onPress={() => onOpenSheet({ kind: 'trackOptions', trackId })}
         style={styles.nameButton}
       >
-        <Text variant="control" color={color} maxFontSizeMultiplier={1.2} numberOfLines={2} style={styles.name}>
+        <Text
+          variant="control"
+          color={color}
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={2}
+          style={styles.name}
+        >
           {name}
         </Text>
         <View>
@@ -46,7 +52,11 @@ export const TrackHeader = memo(function Header(props: Props): ReactElement {
         value={volume}
         color={color}
         onChange={(next, gestureId) => dispatch(adjustTrack(trackId, { volume: next }, gestureId))}
-        style={[styles.slider, isNarrowLayout(pane) && styles.narrowSlider, pane.isWide && styles.wideSlider]}
+        style={[
+          styles.slider,
+          isNarrowLayout(pane) && styles.narrowSlider,
+          pane.isWide && styles.wideSlider,
+        ]}
       />
       <TrackButton
         label={`${name} subdivision, ${subdivision}×`}
@@ -77,7 +87,14 @@ export const TrackHeader = memo(function Header(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', height: MIN_TOUCH_SIZE },
-  nameButton: { flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 2, paddingLeft: 2 },
+  nameButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 2,
+    paddingLeft: 2,
+  },
   name: { flexShrink: 1, fontFamily: fonts.bold, lineHeight: 16 },
   slider: { width: 70, marginRight: 2 },
   narrowSlider: { width: 56 },

@@ -60,7 +60,11 @@ export function TrackList({ header, position, onOpenSheet }: Props): ReactElemen
       initialNumToRender={3}
       maxToRenderPerBatch={2}
       windowSize={WINDOW_SIZE}
-      getItemLayout={(_, index) => ({ index, offset: getCardTop(index), length: getCardHeight(grids[index]) })}
+      getItemLayout={(_, index) => ({
+        index,
+        offset: getCardTop(index),
+        length: getCardHeight(grids[index]),
+      })}
       ListHeaderComponent={
         <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
       }

@@ -19,7 +19,11 @@ function describePan(pan: number): string {
   return pan === 0 ? 'Centre' : `${Math.round(Math.abs(pan) * 100)}% ${pan < 0 ? 'left' : 'right'}`;
 }
 
-function Field({ label, detail, children }: PropsWithChildren<{ label: string; detail?: string }>): ReactElement {
+function Field({
+  label,
+  detail,
+  children,
+}: PropsWithChildren<{ label: string; detail?: string }>): ReactElement {
   return (
     <View style={styles.field}>
       <View style={styles.label}>

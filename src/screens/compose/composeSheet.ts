@@ -1,6 +1,7 @@
 import type { Track } from '../../modules/composition/track';
 
-export type TrackSheetKind = 'trackOptions' | 'subdivision' | 'changeInstrument';
+export type TrackSheetKind =
+  'trackOptions' | 'subdivision' | 'changeInstrument' | 'notation' | 'arrange';
 
 /** The one sheet that is open over Compose. */
 export type ComposeSheet =

@@ -8,7 +8,10 @@ export interface Span {
   readonly bottom: number;
 }
 
-type ListProps<Item> = Pick<FlatListProps<Item>, 'onLayout' | 'onScroll' | 'scrollEventThrottle'> & {
+type ListProps<Item> = Pick<
+  FlatListProps<Item>,
+  'onLayout' | 'onScroll' | 'scrollEventThrottle'
+> & {
   ref: RefObject<FlatList<Item> | null>;
 };
 

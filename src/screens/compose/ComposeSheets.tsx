@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch } from '../../context/store';
+import type { TransportControls } from '../../context/useTransport';
+import { addInstrumentTrack } from '../../modules/editor/trackThunks';
+import type { ComposeSheet } from './composeSheet';
+import { CompositionMenu } from './CompositionMenu';
+import { CycleSheet } from './CycleSheet';
+import { GonganMenu } from './GonganMenu';
+import { InstrumentSheet } from './InstrumentSheet';
+import { TrackSheets } from './TrackSheets';
+
+interface Props {
+  sheet: ComposeSheet;
+  transport: TransportControls;
+  onSheetChange: (sheet: ComposeSheet | null) => void;
+}
+
+/** Shows the open sheet. */
+export function ComposeSheets({ sheet, transport, onSheetChange }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const closeSheet = (): void => onSheetChange(null);
+
+  switch (sheet.kind) {
+    case 'addTrack':
+      return (
+        <InstrumentSheet
+          title="Add an instrument"
+          onChoose={instrument => dispatch(addInstrumentTrack(instrument))}
+          onClose={closeSheet}
+        />
+      );
+    case 'cycle':
+      return <CycleSheet transport={transport} onClose={closeSheet} />;
+    case 'export':
+    case 'compositionMenu':
+      return <CompositionMenu onClose={closeSheet} />;
+    case 'gonganMenu':
+      return <GonganMenu gonganIndex={sheet.gonganIndex} onClose={closeSheet} />;
+    default:
+      return (
+        <TrackSheets
+          {...sheet}
+          transport={transport}
+          onOpenSheet={onSheetChange}
+          onClose={closeSheet}
+        />
+      );
+  }
+}
