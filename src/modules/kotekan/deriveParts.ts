@@ -14,8 +14,8 @@ export interface Parts extends PartSteps {
   readonly subdivision: Subdivision;
   /** The strokes that are read as one figure: those of one cell step, or the whole cell. */
   readonly figureStrokeCount: number;
-  /** The strokes before the first that falls on a beat. */
-  readonly pickupStrokeCount: number;
+  /** Whether the last stroke falls on a beat. Otherwise the first does. */
+  readonly isEndAligned: boolean;
 }
 
 // Scale steps above the cell's tone, on which the figure ends.
@@ -27,7 +27,7 @@ const EMPAT_SANGSIH_OFFSETS = [2, 3, 2, null, 3, 2, null, 3];
 function alternateSteps(
   melody: readonly Step[],
   turnStepCount: number,
-): Omit<Parts, 'pickupStrokeCount'> {
+): Omit<Parts, 'isEndAligned'> {
   const isPolos = (index: number): boolean => Math.floor(index / turnStepCount) % 2 === 0;
   return {
     polos: melody.map((step, index) => (isPolos(index) ? step : null)),
@@ -53,7 +53,7 @@ function expandSteps(
     sangsih: figures.flatMap(figure => figure.sangsih),
     subdivision: 4,
     figureStrokeCount: FIGURE_STROKE_COUNT,
-    pickupStrokeCount: 3,
+    isEndAligned: true,
   };
 }
 
@@ -80,9 +80,9 @@ function deriveJavaneseImbal(melody: readonly Step[], tuning: Tuning): Parts {
 export function deriveParts(melody: readonly Step[], technique: Technique, tuning: Tuning): Parts {
   switch (technique) {
     case 'nyogCag':
-      return { ...alternateSteps(melody, 1), pickupStrokeCount: 0 };
+      return { ...alternateSteps(melody, 1), isEndAligned: false };
     case 'imbal':
-      return { ...alternateSteps(melody, 2), pickupStrokeCount: 1 };
+      return { ...alternateSteps(melody, 2), isEndAligned: true };
     case 'javaneseImbal':
       return deriveJavaneseImbal(melody, tuning);
     case 'telu':

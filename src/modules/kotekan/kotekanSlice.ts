@@ -2,9 +2,10 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import { DEFAULT_TEMPO } from '../composition/composition';
 import { selectTuning, type WithSettings } from '../settings/settingsSlice';
+import { DEMO_CELL } from './demo';
 import { getFigures } from './figures';
 import { compileInterlock, createInterlock } from './interlock';
-import type { KotekanStyle, Part, Pattern, Voice } from './pattern';
+import { getTechnique, type KotekanStyle, type Part, type Pattern, type Voice } from './pattern';
 
 export const CELL_STEP_COUNTS = [4, 8] as const;
 type CellStepCount = (typeof CELL_STEP_COUNTS)[number];
@@ -21,6 +22,7 @@ interface KotekanState extends LabOptions {
   steps: (number | null)[];
   stepCount: CellStepCount;
   selectedStepIndex: number;
+  isKeypadOpen: boolean;
   mutedParts: Part[];
 }
 
@@ -29,9 +31,10 @@ export interface WithKotekan extends WithSettings {
 }
 
 const initialState: KotekanState = {
-  steps: [1, 2, 3, 5, 6, 5, 3, 2],
+  steps: [...DEMO_CELL],
   stepCount: 4,
   selectedStepIndex: 0,
+  isKeypadOpen: false,
   style: 'telu',
   isJavaneseImbal: false,
   voice: 'bonang',
@@ -52,6 +55,10 @@ export const kotekanSlice = createSlice({
     },
     cellStepSelected(state, action: PayloadAction<number>) {
       state.selectedStepIndex = action.payload;
+      state.isKeypadOpen = true;
+    },
+    keypadClosed(state) {
+      state.isKeypadOpen = false;
     },
     cellStepCleared(state, action: PayloadAction<number>) {
       state.steps[action.payload] = null;
@@ -73,6 +80,7 @@ export const {
   labOptionsChanged,
   cellResized,
   cellStepSelected,
+  keypadClosed,
   cellStepCleared,
   cellStepEntered,
   partMuteToggled,
@@ -82,8 +90,7 @@ export const selectLabPattern = createSelector(
   [
     (state: WithKotekan) => state.kotekan.steps,
     (state: WithKotekan) => state.kotekan.stepCount,
-    ({ kotekan: { style, isJavaneseImbal } }: WithKotekan) =>
-      style === 'imbal' && isJavaneseImbal ? 'javaneseImbal' : style,
+    (state: WithKotekan) => getTechnique(state.kotekan.style, state.kotekan.isJavaneseImbal),
     (state: WithKotekan) => state.kotekan.voice,
   ],
   (steps, stepCount, technique, voice): Pattern => ({

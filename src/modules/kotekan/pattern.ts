@@ -34,6 +34,10 @@ export const TECHNIQUE_EXPLANATIONS: Record<Technique, string> = {
   empat: '“Four”: two tones each. The outer two sound together.',
 };
 
+export function getTechnique(style: KotekanStyle, isJavaneseImbal: boolean): Technique {
+  return style === 'imbal' && isJavaneseImbal ? 'javaneseImbal' : style;
+}
+
 export interface PartLabel {
   readonly name: string;
   /** A few plain words that follow the name. */

@@ -1,6 +1,7 @@
 import { createRange } from '../../utils/arrays';
 import { createUuid } from '../../utils/createUuid';
 import type { Thunk } from '../../utils/thunk';
+import { alignToGrid } from '../arrangement/alignment';
 import {
   editComposition,
   selectComposition,
@@ -14,14 +15,14 @@ import type { Interlock } from './interlock';
 import { selectLabInterlock, type WithKotekan } from './kotekanSlice';
 import { PARTS } from './pattern';
 
-/** Repeats both parts over `beatCount` beats. The pickup strokes move to the end of the loop. */
+/** Repeats both parts over `beatCount` beats. */
 function createSequencerTracks(interlock: Interlock, beatCount: number): Track[] {
   return PARTS.map(part => {
     const track = interlock.tracks[part];
-    const stepCount = beatCount * track.subdivision;
-    const steps = createRange(stepCount).map(
-      index => track.steps[((index + interlock.pickupStrokeCount) % stepCount) % track.steps.length],
+    const strokes = createRange(beatCount * track.subdivision).map(
+      index => track.steps[index % track.steps.length],
     );
+    const steps = interlock.isEndAligned ? alignToGrid(strokes, track.subdivision) : strokes;
     return { ...track, id: createUuid(), steps };
   });
 }

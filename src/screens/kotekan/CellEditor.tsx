@@ -1,0 +1,121 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { KeypadKeys } from '../../components/grid/KeypadKeys';
+import { useSoundingIndex } from '../../components/kotekan/useSoundingIndex';
+import { Notice } from '../../components/Notice';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { spacing } from '../../components/theme';
+import { useBackButton } from '../../components/useBackButton';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../context/store';
+import type { PlaybackPosition } from '../../context/usePlaybackPosition';
+import { useSamplePlayer } from '../../context/useSamplePlayer';
+import type { Step } from '../../modules/composition/track';
+import { getCellWarning, isDegreeUnused } from '../../modules/kotekan/cellWarning';
+import { findCellSample } from '../../modules/kotekan/interlock';
+import {
+  CELL_STEP_COUNTS,
+  cellResized,
+  cellStepCleared,
+  cellStepEntered,
+  cellStepSelected,
+  keypadClosed,
+  selectLabInterlock,
+  selectLabPattern,
+} from '../../modules/kotekan/kotekanSlice';
+import { CellStep } from './CellStep';
+
+const STEP_COUNT_OPTIONS = CELL_STEP_COUNTS.map(value => ({ value, label: `${value} steps` }));
+
+interface Props {
+  position: PlaybackPosition;
+  /** Enlarges the steps and keeps the keypad open. */
+  isSpacious: boolean;
+}
+
+export function CellEditor({ position, isSpacious }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const playSample = useSamplePlayer();
+  const pattern = useAppSelector(selectLabPattern);
+  const { tracks, beatCount, tuning } = useAppSelector(selectLabInterlock);
+  const stepCount = useAppSelector(state => state.kotekan.stepCount);
+  const selectedStepIndex = useAppSelector(state => state.kotekan.selectedStepIndex);
+  const canCloseKeypad = useAppSelector(state => state.kotekan.isKeypadOpen) && !isSpacious;
+  const soundingIndex = useSoundingIndex(position, { startBeat: 0, beatCount }, stepCount);
+  const warning = getCellWarning(pattern, tuning);
+
+  const closeKeypad = (): void => {
+    dispatch(keypadClosed());
+  };
+  useBackButton(closeKeypad, useIsFocused() && canCloseKeypad);
+
+  const playStep = (stepIndex: number): void => {
+    const sample = findCellSample(selectLabPattern(store.getState()), stepIndex, tuning);
+    if (sample) {
+      playSample(sample);
+    }
+  };
+  const selectStep = (stepIndex: number): void => {
+    dispatch(cellStepSelected(stepIndex));
+    playStep(stepIndex);
+  };
+  const enterStep = (step: Step): void => {
+    dispatch(cellStepEntered(step && step.degree));
+    playStep(selectedStepIndex);
+  };
+
+  return (
+    <View style={styles.editor}>
+      <SectionHeader title="Your cell">
+        {canCloseKeypad && (
+          <Button variant="plain" size="small" label="Done" onPress={closeKeypad} style={styles.done} />
+        )}
+        <SegmentedControl
+          label="Cell length"
+          options={STEP_COUNT_OPTIONS}
+          value={stepCount}
+          onChange={count => dispatch(cellResized(count))}
+          style={styles.stepCount}
+        />
+      </SectionHeader>
+      <View role="radiogroup" aria-label="Cell" style={styles.steps}>
+        {pattern.cell.map((degree, index) => (
+          <CellStep
+            key={index}
+            index={index}
+            degree={degree}
+            isUnused={isDegreeUnused(degree, tuning)}
+            isSelected={index === selectedStepIndex}
+            height={isSpacious ? 64 : 52}
+            soundingIndex={soundingIndex}
+            onPress={() => selectStep(index)}
+            onClear={() => dispatch(cellStepCleared(index))}
+          />
+        ))}
+      </View>
+      {(isSpacious || canCloseKeypad) && (
+        <View role="group" aria-label="Keypad">
+          <KeypadKeys
+            voice={tracks.polos}
+            tuning={tuning}
+            octave={0}
+            currentStep={null}
+            onEnter={enterStep}
+          />
+        </View>
+      )}
+      {warning && <Notice text={warning} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { gap: spacing.sm },
+  done: { paddingHorizontal: spacing.sm },
+  stepCount: { width: 150 },
+  steps: { flexDirection: 'row', gap: spacing.xs },
+});
