@@ -5,11 +5,15 @@ import { useLayout } from '../../context/LayoutProvider';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import type { Figure } from '../../modules/kotekan/figures';
 import { PARTS, type Part, type PartLabel } from '../../modules/kotekan/pattern';
+import { clamp } from '../../utils/math';
 import { spacing } from '../theme';
 import { AXIS_WIDTH } from './graphGeometry';
 import { PartRow } from './PartRow';
 import { PitchGraph } from './PitchGraph';
 import { useSoundingIndex } from './useSoundingIndex';
+
+const MIN_CELL_HEIGHT = 32;
+const MAX_CELL_HEIGHT = 52;
 
 interface Props {
   figure: Figure;
@@ -30,10 +34,11 @@ export function InterlockView({
   minGraphHeight,
   onToggleMute,
 }: Props): ReactElement {
-  const { isLarge } = useLayout();
+  const { isShort } = useLayout();
   const [graphSize, setGraphSize] = useState({ width: 0, height: 0 });
   const soundingIndex = useSoundingIndex(position, figure, figure.polos.length);
   const width = graphSize.width - AXIS_WIDTH;
+  const cellHeight = isShort ? MIN_CELL_HEIGHT : clamp(width / 9.5, MIN_CELL_HEIGHT, MAX_CELL_HEIGHT);
 
   return (
     <View style={styles.view}>
@@ -58,7 +63,7 @@ export function InterlockView({
           label={labels[part]}
           steps={figure[part]}
           width={Math.max(0, width)}
-          cellHeight={isLarge ? 48 : 32}
+          cellHeight={cellHeight}
           isMuted={mutedParts.includes(part)}
           soundingIndex={soundingIndex}
           onToggleMute={onToggleMute}

@@ -63,7 +63,7 @@ export function PartRow({
         >
           {label.name}
           <Text variant="caption" color={colors.secondaryText} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
-            {`  ${isMuted ? 'muted' : label.description}`}
+            {` · ${isMuted ? 'muted' : label.description}`}
           </Text>
         </Text>
       </View>

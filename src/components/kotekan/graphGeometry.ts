@@ -18,7 +18,7 @@ export interface GraphGeometry {
 export function getGraphGeometry(figure: Figure, width: number, height: number): GraphGeometry {
   const toneCount = figure.tones.length;
   const columnWidth = width / figure.polos.length;
-  const noteRadius = Math.min(MAX_NOTE_RADIUS, columnWidth * 0.27, height * 0.1);
+  const noteRadius = Math.min(MAX_NOTE_RADIUS, columnWidth * 0.27, height / (2 * Math.max(5, toneCount)));
   const toneSpacing = Math.min(
     MAX_TONE_SPACING,
     (height - 4 * noteRadius) / Math.max(1, toneCount - 1),

@@ -27,7 +27,7 @@ export const STYLE_NAMES: Record<KotekanStyle, string> = {
 };
 
 export const TECHNIQUE_EXPLANATIONS: Record<Technique, string> = {
-  nyogCag: 'Two players take the notes of your cell in turn.',
+  nyogCag: 'Two players take alternate notes.',
   imbal: 'A simplified imbal: two notes each, in turn.',
   javaneseImbal: 'Single strokes in turn, ending on your note.',
   telu: '“Three”: three tones, and both play the middle one.',

@@ -2,8 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { KeypadKeys } from '../../components/grid/KeypadKeys';
 import { useSoundingIndex } from '../../components/kotekan/useSoundingIndex';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -26,6 +24,7 @@ import {
   selectLabInterlock,
   selectLabPattern,
 } from '../../modules/kotekan/kotekanSlice';
+import { CellKeypad } from './CellKeypad';
 import { CellStep } from './CellStep';
 
 const STEP_COUNT_OPTIONS = CELL_STEP_COUNTS.map(value => ({ value, label: `${value} steps` }));
@@ -71,9 +70,6 @@ export function CellEditor({ position, isSpacious }: Props): ReactElement {
   return (
     <View style={styles.editor}>
       <SectionHeader title="Your cell">
-        {canCloseKeypad && (
-          <Button variant="plain" size="small" label="Done" onPress={closeKeypad} style={styles.done} />
-        )}
         <SegmentedControl
           label="Cell length"
           options={STEP_COUNT_OPTIONS}
@@ -98,15 +94,13 @@ export function CellEditor({ position, isSpacious }: Props): ReactElement {
         ))}
       </View>
       {(isSpacious || canCloseKeypad) && (
-        <View role="group" aria-label="Keypad">
-          <KeypadKeys
-            voice={tracks.polos}
-            tuning={tuning}
-            octave={0}
-            currentStep={null}
-            onEnter={enterStep}
-          />
-        </View>
+        <CellKeypad
+          stepIndex={selectedStepIndex}
+          voice={tracks.polos}
+          tuning={tuning}
+          onEnter={enterStep}
+          onDone={canCloseKeypad ? closeKeypad : undefined}
+        />
       )}
       {warning && <Notice text={warning} />}
     </View>
@@ -115,7 +109,6 @@ export function CellEditor({ position, isSpacious }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   editor: { gap: spacing.sm },
-  done: { paddingHorizontal: spacing.sm },
   stepCount: { width: 150 },
   steps: { flexDirection: 'row', gap: spacing.xs },
 });

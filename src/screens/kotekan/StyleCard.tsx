@@ -35,7 +35,7 @@ export function StyleCard({ name, technique, isSelected, onPress }: Props): Reac
           {TECHNIQUE_EXPLANATIONS[technique]}
         </Text>
       </View>
-      <FigureDrawing figure={figure} width={104} height={48} />
+      <FigureDrawing figure={figure} width={116} height={56} />
     </Touchable>
   );
 }
