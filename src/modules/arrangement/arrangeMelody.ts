@@ -35,12 +35,12 @@ interface PartRule {
 
 const PART_RULES: Record<PartInstrument, PartRule> = {
   saron: { derive: deriveBalungan, volume: 0.8 },
-  saronDemung: { derive: deriveBalungan, volume: 0.75 },
-  slenthem: { derive: deriveBalungan, volume: 0.7 },
-  saronPeking: { derive: derivePeking, volume: 0.55 },
-  bonangBarung: { derive: deriveBonangBarung, volume: 0.65 },
-  bonangPanerus: { derive: deriveBonangPanerus, volume: 0.5 },
-  kempyang: { derive: deriveKempyang, volume: 0.55 },
+  saronDemung: { derive: deriveBalungan, volume: 0.7 },
+  slenthem: { derive: deriveBalungan, volume: 0.62 },
+  saronPeking: { derive: derivePeking, volume: 0.68 },
+  bonangBarung: { derive: deriveBonangBarung, volume: 0.75 },
+  bonangPanerus: { derive: deriveBonangPanerus, volume: 0.66 },
+  kempyang: { derive: deriveKempyang, volume: 0.65 },
   kendhang: { derive: deriveKendhang, volume: 0.7 },
 };
 
