@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextField } from '../../components/TextField';
@@ -53,6 +53,13 @@ export function NotationInput({ text, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   action: { paddingHorizontal: 0, minWidth: 44, justifyContent: 'flex-end' },
-  input: { height: 156, lineHeight: 24, textAlignVertical: 'top' },
+  input: {
+    height: 180,
+    // Dots can be counted, and marks line up under their notes, only in a fixed-width font.
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: 14,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
   largeInput: { height: 340 },
 });

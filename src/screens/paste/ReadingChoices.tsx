@@ -71,7 +71,7 @@ export function ReadingChoices({ preview }: { preview: NotationPreview }): React
       {record && (
         <SwitchRow
           label="Arrange for the ensemble"
-          description={arrangeProblem ?? 'Adds the parts that the other players would work out.'}
+          description={arrangeProblem ?? 'Adds the other players’ parts.'}
           isOn={!arrangeProblem && !choices.isMelodyOnly}
           disabled={arrangeProblem !== null}
           onChange={isOn => choose({ isMelodyOnly: !isOn })}
