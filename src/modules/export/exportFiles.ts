@@ -11,7 +11,8 @@ export const EXPORT_FORMATS = ['audio', 'stems', 'midi'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 export const NO_SPACE_MESSAGE = 'Not enough storage to export';
-export const NOTHING_AUDIBLE_MESSAGE = 'Nothing to hear yet';
+export const NOTHING_AUDIBLE_MESSAGE =
+  'Nothing to export. Add some notes, or unmute a track or the base.';
 
 /** Left free, so that an export never takes the space that saving a composition needs. */
 const RESERVED_BYTE_COUNT = 10_000_000;
