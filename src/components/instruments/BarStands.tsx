@@ -43,7 +43,6 @@ function Trough({ stand }: { stand: Stand }): ReactElement {
         d={traceNodes(stand, 0) + traceNodes(stand, 1)}
         stroke={materialColors.pin}
         strokeWidth={height * 0.05}
-        strokeLinecap="round"
       />
     </G>
   );

@@ -53,7 +53,7 @@ export function layOutKeys(options: LayoutOptions): KeyLayout {
   const construction = BOXED_KETTLES.includes(instrument)
     ? 'kenong'
     : INSTRUMENTS[instrument].family;
-  const frameHeight = clamp(height * 0.1, 16, 38);
+  const frameHeight = clamp(Math.min(height * 0.1, width * 0.065), 16, 34);
   const area = insetRect({ x: 0, y: 0, width, height }, clamp(width * 0.034, 9, 30), frameHeight);
   const stands = LAYOUT_FUNCTIONS[construction](
     getKeys(instrument, tuning, articulation),

@@ -35,9 +35,9 @@ export function PlayScreen(): ReactElement {
 const styles = StyleSheet.create({
   body: { flex: 1, paddingHorizontal: spacing.lg },
   columns: { flexDirection: 'row', gap: spacing.md },
-  instrumentRow: { flex: 46, minHeight: 224 },
+  instrumentRow: { flexGrow: 46, flexBasis: 0, minHeight: 224 },
   instrumentColumn: { flex: 1 },
-  cycleRow: { flex: 54 },
+  cycleRow: { flexGrow: 54, flexBasis: 0 },
   cycleColumn: { flexGrow: 0, flexBasis: '41%', minWidth: 300 },
   cycleContent: { flexGrow: 1, paddingBottom: spacing.sm },
 });
