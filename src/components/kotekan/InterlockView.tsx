@@ -38,7 +38,9 @@ export function InterlockView({
   const [graphSize, setGraphSize] = useState({ width: 0, height: 0 });
   const soundingIndex = useSoundingIndex(position, figure, figure.polos.length);
   const width = graphSize.width - AXIS_WIDTH;
-  const cellHeight = isShort ? MIN_CELL_HEIGHT : clamp(width / 9.5, MIN_CELL_HEIGHT, MAX_CELL_HEIGHT);
+  const cellHeight = isShort
+    ? MIN_CELL_HEIGHT
+    : clamp(width / 9.5, MIN_CELL_HEIGHT, MAX_CELL_HEIGHT);
 
   return (
     <View style={styles.view}>

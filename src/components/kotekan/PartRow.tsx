@@ -62,7 +62,11 @@ export function PartRow({
           style={styles.name}
         >
           {label.name}
-          <Text variant="caption" color={colors.secondaryText} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color={colors.secondaryText}
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          >
             {` · ${isMuted ? 'muted' : label.description}`}
           </Text>
         </Text>

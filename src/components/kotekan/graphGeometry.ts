@@ -18,7 +18,11 @@ export interface GraphGeometry {
 export function getGraphGeometry(figure: Figure, width: number, height: number): GraphGeometry {
   const toneCount = figure.tones.length;
   const columnWidth = width / figure.polos.length;
-  const noteRadius = Math.min(MAX_NOTE_RADIUS, columnWidth * 0.27, height / (2 * Math.max(5, toneCount)));
+  const noteRadius = Math.min(
+    MAX_NOTE_RADIUS,
+    columnWidth * 0.27,
+    height / (2 * Math.max(5, toneCount)),
+  );
   const toneSpacing = Math.min(
     MAX_TONE_SPACING,
     (height - 4 * noteRadius) / Math.max(1, toneCount - 1),
@@ -27,6 +31,8 @@ export function getGraphGeometry(figure: Figure, width: number, height: number):
     columnWidth,
     noteRadius,
     strokeXs: figure.polos.map((_, index) => (index + 0.5) * columnWidth),
-    toneYs: figure.tones.map((_, index) => height / 2 + ((toneCount - 1) / 2 - index) * toneSpacing),
+    toneYs: figure.tones.map(
+      (_, index) => height / 2 + ((toneCount - 1) / 2 - index) * toneSpacing,
+    ),
   };
 }

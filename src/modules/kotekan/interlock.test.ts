@@ -93,7 +93,10 @@ test.each([
 });
 
 test('draws a degree that sléndro lacks as a rest', () => {
-  const interlock = createInterlock({ ...TELU, cell: [1, 4, 7, 2], technique: 'nyogCag' }, 'slendro');
+  const interlock = createInterlock(
+    { ...TELU, cell: [1, 4, 7, 2], technique: 'nyogCag' },
+    'slendro',
+  );
 
   expect(getFigures(interlock)).toMatchObject([
     { polos: parseSteps('1...'), sangsih: parseSteps('...2') },

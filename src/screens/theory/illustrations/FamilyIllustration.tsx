@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { spacing } from '../../../components/theme';
+import { useAppDispatch, useAppSelector } from '../../../context/store';
+import {
+  INSTRUMENT_IDS,
+  INSTRUMENTS,
+  type InstrumentId,
+} from '../../../modules/instruments/instruments';
+import { demoOptionsChanged, selectDemoOptions } from '../../../modules/theory/theorySlice';
+import { capitalizeText } from '../../../utils/text';
+import { useStopExample } from '../useExample';
+import { InstrumentCard } from './InstrumentCard';
+import { ListenRow } from './ListenRow';
+
+export function FamilyIllustration({ width }: { width: number }): ReactElement {
+  const dispatch = useAppDispatch();
+  const stopExample = useStopExample();
+  const selectedInstrument = useAppSelector(selectDemoOptions).instrument;
+  const { name, role } = INSTRUMENTS[selectedInstrument];
+  const selectInstrument = (instrument: InstrumentId): void => {
+    stopExample();
+    dispatch(demoOptionsChanged({ instrument }));
+  };
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Instrument to show"
+        showsHorizontalScrollIndicator={false}
+        style={styles.picker}
+        contentContainerStyle={styles.chips}
+      >
+        {INSTRUMENT_IDS.map(instrument => (
+          <Chip
+            key={instrument}
+            label={INSTRUMENTS[instrument].name}
+            isSelected={instrument === selectedInstrument}
+            onPress={() => selectInstrument(instrument)}
+          />
+        ))}
+      </ScrollView>
+      <InstrumentCard instrument={selectedInstrument} width={width}>
+        <ListenRow exampleId={selectedInstrument} title={name} description={capitalizeText(role)} />
+      </InstrumentCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});
