@@ -1,10 +1,11 @@
 import { BounceError } from '../../src/modules/playback/audioEngine';
+import { concatenateBytes } from '../../src/utils/concatenateBytes';
 import type { MemoryFileService } from '../memoryFileService';
 import type { BounceDestination } from './wasmBounce';
 
 /** Collects a bounce, and adds its files to `files` once all are complete. */
 export function createMemoryDestination(files: MemoryFileService): BounceDestination {
-  const chunksByPath = new Map<string, Uint8Array<ArrayBuffer>[]>();
+  const chunksByPath = new Map<string, Uint8Array[]>();
   let totalByteCount = 0;
   return {
     appendBytes(path, bytes) {
@@ -18,13 +19,8 @@ export function createMemoryDestination(files: MemoryFileService): BounceDestina
     },
     async commitFiles() {
       for (const [path, chunks] of chunksByPath) {
-        const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-        let byteOffset = 0;
-        for (const chunk of chunks.splice(0)) {
-          bytes.set(chunk, byteOffset);
-          byteOffset += chunk.length;
-        }
-        await files.writeBytes(path, bytes);
+        // Emptying `chunks` releases each file's first copy before the next is made.
+        await files.writeBytes(path, concatenateBytes(chunks.splice(0)));
       }
     },
     discardFiles() {

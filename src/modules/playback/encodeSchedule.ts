@@ -9,6 +9,7 @@
  *   event   f64 beat, f32 gain, u16 index into the track's sample ids, u8 damping
  */
 
+import { concatenateBytes } from '../../utils/concatenateBytes';
 import type { Damping, Schedule, ScheduleEvent, ScheduleTrack } from './schedule';
 
 const MAGIC = 'LRSC';
@@ -18,16 +19,6 @@ const DAMPING_CODES: Record<Damping, number> = { none: 0, sample: 1, track: 2 };
 
 const textEncoder = new TextEncoder();
 const encodedEventsCache = new WeakMap<readonly ScheduleEvent[], Uint8Array>();
-
-function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let byteOffset = 0;
-  for (const part of parts) {
-    bytes.set(part, byteOffset);
-    byteOffset += part.length;
-  }
-  return bytes;
-}
 
 function encodeUint32(value: number): Uint8Array {
   return new Uint8Array(Uint32Array.of(value).buffer);
