@@ -1,0 +1,2 @@
+/** Its message is written for the user of the command. */
+export class CommandError extends Error {}
