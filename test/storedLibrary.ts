@@ -1,5 +1,5 @@
 import type { Composition } from '../src/modules/composition/composition';
-import type { CycleShape } from '../src/modules/cycle/cycleShape';
+import { createCycle, type CycleShape } from '../src/modules/cycle/cycleShape';
 import { findCycleShape } from '../src/modules/cycle/forms';
 import { getCompositionKey } from '../src/modules/library/compositionStorage';
 import { encodeRecord } from '../src/modules/library/records';
@@ -45,3 +45,12 @@ export function createStorageEntries(contents: LibraryContents): [string, string
   }
   return [...records].map(([key, record]) => [key, JSON.stringify(record)]);
 }
+
+/** A user's shape of 8 beats, half of Lancaran. */
+export const SHORT_SHAPE: CycleShape = {
+  id: '0b0c6f0e-5d0c-4f57-9d53-0c7b3f6f1a01',
+  name: 'Short walk',
+  builtin: false,
+  createdAt: '2027-01-02T09:00:00.000Z',
+  ...createCycle(['kethuk', null, 'kethuk', 'kenong', 'kethuk', 'kempul', 'kethuk', 'gong']),
+};

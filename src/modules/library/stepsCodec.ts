@@ -27,7 +27,7 @@ const textsBySteps = new WeakMap<readonly Step[], string>();
 /** Steps as text, such as `. 6, . 1'`: a tenth of their size as JSON objects. */
 export const stepsCodec = z.codec(z.string(), z.custom<readonly Step[]>(), {
   decode(text, context) {
-    const tokens = text.split(' ');
+    const tokens = text.split(' ').filter(Boolean);
     const steps = tokens.map(token => STEPS_BY_TOKEN.get(token));
     const invalidIndex = steps.indexOf(undefined);
     if (invalidIndex >= 0) {

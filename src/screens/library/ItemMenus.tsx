@@ -33,7 +33,7 @@ export function CompositionMenu({
         { label: 'Duplicate', icon: Copy, onPress: () => commands.duplicate(item) },
         {
           label: 'Share',
-          description: 'A .laras file that opens in Laras on any device',
+          description: 'A .laras file that others can import',
           icon: Share,
           onPress: () => commands.share(item),
         },

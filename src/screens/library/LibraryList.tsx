@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useLibraryActions } from '../../components/library/useLibraryActions';
 import { PieceShelf } from '../../components/repertoire/PieceShelf';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../components/theme';
@@ -14,6 +12,7 @@ import { selectCustomShapes } from '../../modules/cycle/cycleShapesSlice';
 import { selectSummaries } from '../../modules/library/librarySlice';
 import type { CompositionSummary } from '../../modules/library/schemas';
 import { createRange } from '../../utils/arrays';
+import { CompositionsHeader } from './CompositionsHeader';
 import { EmptyCard } from './EmptyCard';
 import { ImportButtons } from './ImportButtons';
 import type { ItemActions } from './ItemCard';
@@ -28,28 +27,6 @@ interface Props {
   compositionActions: ItemActions<CompositionSummary>;
   shapeActions: ItemActions<CycleShape>;
   onAboutPress: () => void;
-}
-
-function CompositionsHeader(): ReactElement {
-  const navigation = useNavigation();
-  const { createNewComposition } = useLibraryActions();
-  const startComposition = async (): Promise<void> => {
-    if (await createNewComposition()) {
-      navigation.navigate('Compose');
-    }
-  };
-  return (
-    <SectionHeader title="My compositions">
-      <Button
-        variant="plain"
-        size="small"
-        label="New"
-        aria-label="New composition"
-        onPress={startComposition}
-        style={styles.newButton}
-      />
-    </SectionHeader>
-  );
 }
 
 export const LibraryList = memo(function LibraryListView(props: Props) {
@@ -78,7 +55,11 @@ export const LibraryList = memo(function LibraryListView(props: Props) {
   function renderRow(row: LibraryRow): ReactElement {
     switch (row.kind) {
       case 'compositionsHeader':
-        return <CompositionsHeader />;
+        return (
+          <CompositionsHeader
+            onCollapse={isExpanded && query === '' ? () => setIsExpanded(false) : null}
+          />
+        );
       case 'noCompositions':
         return (
           <EmptyCard
@@ -111,10 +92,7 @@ export const LibraryList = memo(function LibraryListView(props: Props) {
         );
       case 'noShapes':
         return (
-          <EmptyCard
-            title="No custom cycles"
-            advice="On Play, tap a beat on the wheel to shape your own."
-          />
+          <EmptyCard title="No custom cycles" advice="Tap a beat on Play’s wheel to shape one." />
         );
       case 'shapes':
         return renderColumns(
@@ -149,7 +127,9 @@ export const LibraryList = memo(function LibraryListView(props: Props) {
   return (
     <FlatList
       data={rows}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={item.kind !== 'compositionsHeader' && styles.row}>{renderRow(item)}</View>
+      )}
       ListHeaderComponent={UnreadableNotice}
       initialNumToRender={isLarge ? 8 : 12}
       windowSize={5}
@@ -166,5 +146,4 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },
   section: { gap: spacing.sm, paddingTop: spacing.md },
-  newButton: { marginRight: -spacing.md, marginBottom: -spacing.xs },
 });

@@ -1,8 +1,5 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { spacing } from '../../components/theme';
 import { useAppSelector } from '../../context/store';
 import type { CycleShape } from '../../modules/cycle/cycleShape';
 import { selectCustomShapes } from '../../modules/cycle/cycleShapesSlice';
@@ -12,6 +9,7 @@ import { AboutSheet } from './AboutSheet';
 import { CompositionMenu, ShapeMenu } from './ItemMenus';
 import { LibraryList } from './LibraryList';
 import { Preview, type PreviewSource } from './Preview';
+import { SearchField } from './SearchField';
 import { useCompositionCommands } from './useCompositionCommands';
 import { useShapeCommands } from './useShapeCommands';
 
@@ -42,21 +40,7 @@ export function LibraryScreen(): ReactElement {
 
   return (
     <Screen title="Library">
-      {(isLong || query !== '') && (
-        <View style={styles.search}>
-          <TextField
-            label="Search your library"
-            isLabelHidden
-            placeholder="Search your library"
-            value={query}
-            onChangeText={setQuery}
-            autoCorrect={false}
-            autoCapitalize="none"
-            clearButtonMode="always"
-            returnKeyType="search"
-          />
-        </View>
-      )}
+      {(isLong || query !== '') && <SearchField query={query} onChange={setQuery} />}
       <LibraryList query={deferredQuery} onAboutPress={showAbout} {...cardActions} />
 
       {preview && <Preview source={preview} />}
@@ -74,7 +58,3 @@ export function LibraryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-});

@@ -27,6 +27,8 @@ export function createPreviewSource(
 /** Starts each new `source`, and stops on unmounting. It outlives the rows, which are virtualized. */
 export function Preview({ source }: { source: PreviewSource }): null {
   const { start } = useTransport(getPreviewSourceId(source.itemId), source.selectSchedule);
-  useEffect(() => void start(), [start]);
+  useEffect(() => {
+    start();
+  }, [start]);
   return null;
 }

@@ -59,7 +59,14 @@ export function useCompositionCommands(
     });
 
     return {
-      open: async summary => (isOpen(summary.id) ? showCompose() : replaceOpenComposition(summary)),
+      async open(summary) {
+        if (isOpen(summary.id)) {
+          dispatch(settingsChanged({ tuning: summary.tuning }));
+          showCompose();
+        } else {
+          await replaceOpenComposition(summary);
+        }
+      },
 
       startPreview: createReadingCommand(({ composition, cycleShape }) => {
         dispatch(settingsChanged({ tuning: composition.tuning }));
