@@ -38,8 +38,8 @@ const PART_RULES: Record<PartInstrument, PartRule> = {
   saronDemung: { derive: deriveBalungan, volume: 0.7 },
   slenthem: { derive: deriveBalungan, volume: 0.62 },
   saronPeking: { derive: derivePeking, volume: 0.68 },
-  bonangBarung: { derive: deriveBonangBarung, volume: 0.75 },
-  bonangPanerus: { derive: deriveBonangPanerus, volume: 0.66 },
+  bonangBarung: { derive: deriveBonangBarung, volume: 0.7 },
+  bonangPanerus: { derive: deriveBonangPanerus, volume: 0.62 },
   kempyang: { derive: deriveKempyang, volume: 0.65 },
   kendhang: { derive: deriveKendhang, volume: 0.7 },
 };
