@@ -12,7 +12,7 @@ const BUKA_TRACK_ID = 'buka';
 /** The buka's last note, the gong stroke before beat 1. */
 const GONG_BEAT = -1;
 
-function shiftEvents(events: readonly ScheduleEvent[], beatCount: number): ScheduleEvent[] {
+export function shiftEvents(events: readonly ScheduleEvent[], beatCount: number): ScheduleEvent[] {
   return events.map(event => ({ ...event, beat: event.beat + beatCount }));
 }
 
