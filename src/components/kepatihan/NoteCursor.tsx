@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { colors } from '../theme';
 import { TICKS_PER_BEAT, type CursorPath } from './layOutPage';
@@ -10,10 +11,11 @@ interface Props {
   position: PlaybackPosition;
   path: CursorPath;
   metrics: Metrics;
+  onLineChange: (y: number) => void;
 }
 
 /** The light behind the sounding note. It moves on the UI thread. */
-export function NoteCursor({ position, path, metrics }: Props): ReactElement {
+export function NoteCursor({ position, path, metrics, onLineChange }: Props): ReactElement {
   const { startBeat, xs, ys } = path;
   const width = Math.min(metrics.stepWidth * 1.1, metrics.fontSize * 1.5);
   const height = metrics.fontSize * 1.75;
@@ -33,6 +35,15 @@ export function NoteCursor({ position, path, metrics }: Props): ReactElement {
       ],
     };
   }, [tickIndex, xs, ys, width, height]);
+  useAnimatedReaction(
+    (): number | undefined => ys[tickIndex.get()],
+    (y, previousY) => {
+      if (y !== undefined && y !== previousY) {
+        scheduleOnRN(onLineChange, y);
+      }
+    },
+    [tickIndex, ys, onLineChange],
+  );
 
   return <Animated.View testID="note-cursor" style={[styles.cursor, { width, height }, style]} />;
 }

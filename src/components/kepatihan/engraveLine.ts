@@ -49,7 +49,7 @@ export function engraveLine(phrase: Phrase, metrics: Metrics): Engraving {
   strokes.forEach((stroke, beatIndex) => {
     const beatStepIndex = beatIndex * subdivision;
     if (stroke) {
-      const y = stroke === 'gong' ? noteY : fontSize * 0.52;
+      const y = stroke === 'gong' ? noteY : fontSize * 0.6;
       markPaths[stroke] += getStrokeMarkPath(stroke, getX(beatStepIndex), y, fontSize);
     }
 
@@ -65,7 +65,7 @@ export function engraveLine(phrase: Phrase, metrics: Metrics): Engraving {
       }
     }
     for (const { firstIndex, lastIndex, level } of beams) {
-      const y = noteY - fontSize * (1.18 - 0.22 * level);
+      const y = noteY - fontSize * (1.12 - 0.2 * level);
       const overhang = fontSize * 0.3;
       beamPath += `M${getX(firstIndex) - overhang} ${y}H${getX(lastIndex) + overhang}`;
     }

@@ -1,19 +1,12 @@
 import { createRange } from '../../utils/arrays';
 import { getRhythm } from './beams';
 import { getStepX, type Metrics } from './metrics';
+import type { Section } from './pages';
 import { describePhrase, splitPhrase, type Phrase } from './phrase';
 
 export const SECTION_PADDING = 4;
 /** The cursor has one position for each step of the finest subdivision. */
 export const TICKS_PER_BEAT = 4;
-
-/** A gongan or the buka. */
-export interface Section {
-  readonly label: string | null;
-  /** null for the buka. */
-  readonly gonganIndex: number | null;
-  readonly phrase: Phrase;
-}
 
 export interface SectionLayout extends Section {
   readonly description: string;

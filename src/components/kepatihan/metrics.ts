@@ -29,7 +29,7 @@ export function getMetrics(
   gatraGap = stepWidth * GATRA_GAP,
 ): Metrics {
   const fontSize = Math.min(stepWidth * 0.86, MAX_FONT_SIZE);
-  const noteY = fontSize * (subdivision === 1 ? 1.6 : 2.2);
+  const noteY = fontSize * (subdivision === 1 ? 1.7 : 2.2);
   const inset = stepWidth * LINE_INSET;
   return { stepWidth, gatraGap, inset, fontSize, noteY, height: noteY + fontSize * 1.1 };
 }

@@ -1,8 +1,12 @@
 import type { Stroke } from '../../modules/cycle/cycleShape';
 
+function getEllipsePath(x: number, y: number, radiusX: number, radiusY: number): string {
+  const arc = `a${radiusX} ${radiusY} 0 1 0`;
+  return `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0`;
+}
+
 export function getCirclePath(x: number, y: number, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+  return getEllipsePath(x, y, radius, radius);
 }
 
 /** Returns a stroke's kepatihan mark, centred on (`x`, `y`), for digits of `fontSize`. */
@@ -12,7 +16,8 @@ export function getStrokeMarkPath(stroke: Stroke, x: number, y: number, fontSize
   const armLength = fontSize * 0.16;
   switch (stroke) {
     case 'gong':
-      return getCirclePath(x, y, fontSize * 0.82);
+      // Tall enough for an octave dot, and narrow enough to clear the next digit.
+      return getEllipsePath(x, y, fontSize * 0.69, fontSize * 0.82);
     case 'kenong':
       return `M${x - arcRadius} ${y + arcHeight / 2}q${arcRadius} ${-2 * arcHeight} ${2 * arcRadius} 0`;
     case 'kempul':

@@ -4,6 +4,7 @@ import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { getFinalNote } from '../../modules/repertoire/arrangePiece';
 import type { Piece } from '../../modules/repertoire/piece';
 import { NoteLabel } from '../NoteLabel';
+import { colors, radii } from '../theme';
 import { MiniWheel } from '../wheel/MiniWheel';
 
 interface Props {
@@ -18,7 +19,9 @@ export function PieceWheel({ piece, size, position }: Props): ReactElement {
     <View aria-hidden>
       <MiniWheel cycle={piece.form.shape} size={size} position={position} />
       <View style={[styles.center, { width: size, height: size }]}>
-        <NoteLabel note={getFinalNote(piece)} fontSize={size * 0.24} />
+        <View style={[styles.hub, { width: size * 0.42, height: size * 0.42 }]}>
+          <NoteLabel note={getFinalNote(piece)} fontSize={size * 0.2} />
+        </View>
       </View>
     </View>
   );
@@ -26,4 +29,5 @@ export function PieceWheel({ piece, size, position }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   center: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  hub: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, backgroundColor: colors.background },
 });

@@ -3,9 +3,9 @@ import type { BonangStyle } from './deriveParts';
 import type { Melody } from './melody';
 
 export const BONANG_STYLE_DESCRIPTIONS: Record<BonangStyle, string> = {
-  gembyang: 'Gembyang: octaves on the off-beats, announcing the note to come.',
-  mipil: 'Mipil: rocking between each pair of notes, just ahead of the melody.',
-  imbal: 'Imbal: the two bonang take turns, and are heard as one quick line.',
+  gembyang: 'Octaves on the off-beats announce the note to come.',
+  mipil: 'They rock between each pair of notes, ahead of the melody.',
+  imbal: 'The two take turns, and are heard as one quick line.',
 };
 
 const BONANG_DESCRIPTIONS: Record<BonangStyle, { barung: string; panerus: string }> = {

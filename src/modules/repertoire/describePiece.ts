@@ -25,7 +25,7 @@ export function describeForeignTuning(piece: Piece, tuning: Tuning): string {
 export function describePiecePart(piece: Piece, composition: Composition, track: Track): string {
   const [balungan] = composition.tracks;
   if (track === balungan) {
-    return 'The balungan, or core melody.';
+    return 'The balungan, or core melody. A gongan is one round of the cycle, ending on the gong.';
   }
   const melody = readMelody(balungan, piece.form.shape, composition.tuning)!;
   const instrument = PART_INSTRUMENTS.find(part => part === track.instrument)!;

@@ -17,11 +17,12 @@ interface Props {
   position: PlaybackPosition;
   trackIndex: number;
   onTrackIndexChange: (trackIndex: number) => void;
+  onLineChange: (windowY: number) => void;
 }
 
 /** The notation of any one part of the arrangement. */
 export const PieceNotation = memo(function Notation(props: Props) {
-  const { piece, position, trackIndex, onTrackIndexChange } = props;
+  const { piece, position, trackIndex, onTrackIndexChange, onLineChange } = props;
   const composition = useMemo(() => arrangePiece(piece), [piece]);
   const buka = useMemo(() => parseBuka(piece), [piece]);
   const track = composition.tracks[trackIndex];
@@ -50,6 +51,7 @@ export const PieceNotation = memo(function Notation(props: Props) {
           position={position}
           buka={buka}
           gonganLabels={piece.gonganLabels}
+ onLineChange={onLineChange}
         />
         <View style={styles.divider} />
         <KepatihanLegend />

@@ -9,6 +9,7 @@ import { PieceActions } from './PieceActions';
 import { PieceArticle } from './PieceArticle';
 import { PieceHero } from './PieceHero';
 import { PieceNotation } from './PieceNotation';
+import { useLineFollower } from './useLineFollower';
 import { usePiecePlayer } from './usePiecePlayer';
 
 const TWO_COLUMN_MIN_WIDTH = 700;
@@ -17,6 +18,7 @@ const TWO_COLUMN_MIN_WIDTH = 700;
 export function PiecePage({ piece }: { piece: Piece }): ReactElement {
   const { width, isShort } = useLayout();
   const player = usePiecePlayer(piece);
+  const { scrollViewProps, followLine } = useLineFollower(player.status === 'playing');
   const [trackIndex, setTrackIndex] = useState(0);
 
   const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH;
@@ -33,6 +35,7 @@ export function PiecePage({ piece }: { piece: Piece }): ReactElement {
       position={player.position}
       trackIndex={trackIndex}
       onTrackIndexChange={setTrackIndex}
+ onLineChange={followLine}
     />
   );
 
@@ -45,7 +48,7 @@ export function PiecePage({ piece }: { piece: Piece }): ReactElement {
           {actions}
           {article}
         </ScrollView>
-        <ScrollView style={styles.column} contentContainerStyle={[styles.content, styles.right]}>
+        <ScrollView {...scrollViewProps} style={styles.column} contentContainerStyle={[styles.content, styles.right]}>
           {notation}
         </ScrollView>
       </View>
@@ -53,7 +56,7 @@ export function PiecePage({ piece }: { piece: Piece }): ReactElement {
   }
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView {...scrollViewProps} contentContainerStyle={styles.content}>
         {hero}
         {actions}
         {notation}
