@@ -2,13 +2,17 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Step } from '../../modules/composition/track';
 import { INSTRUMENTS, type InstrumentId } from '../../modules/instruments/instruments';
+import type { Note } from '../../modules/instruments/note';
 import { describeInstrumentNote } from '../../modules/instruments/samples';
+import { clamp } from '../../utils/math';
 import { colors, getInstrumentColor } from '../theme';
 import { getCellOrigin, getCellRadius, type GridLayout } from './gridLayout';
 import { StepSymbol } from './StepSymbol';
 
 const MIN_SYMBOL_WIDTH = 7;
 const TINT_ALPHA_HEX = '2E';
+const DIM_ALPHA_HEX = '70';
+const PITCH_MARK_HEIGHT_RATIO = 0.35;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: 'Clear' }];
 
 /** `muted`: its track is muted or excluded by a solo. `silent`: the tuning lacks the note. */
@@ -48,6 +52,13 @@ function getNoteColors(instrument: InstrumentId, state: NoteState): { fill: stri
   }
 }
 
+/** Places a mark by pitch, from low 5 to high 3, so that a row too dense for digits has a contour. */
+function getPitchMarkFrame(note: Note, cellHeight: number): { height: number; bottom: number } {
+  const height = cellHeight * PITCH_MARK_HEIGHT_RATIO;
+  const pitchRatio = clamp((note.octave * 7 + note.degree + 2) / 12, 0, 1);
+  return { height, bottom: pitchRatio * (cellHeight - height) };
+}
+
 /** A plain view with no hooks or touch handling: `StepGrid` has one gesture for all its cells. */
 export const StepCell = memo(function Cell(props: Props): ReactElement {
   const { layout, cellIndex, step, noteState, instrument, trackName, isSelected } = props;
@@ -59,7 +70,7 @@ export const StepCell = memo(function Cell(props: Props): ReactElement {
     width: cellWidth,
     height: cellHeight,
     borderRadius: getCellRadius(layout),
-    backgroundColor: step ? fill : colors.raised,
+    backgroundColor: step && (hasSymbol || noteState === 'silent') ? fill : colors.raised,
   };
 
   return (
@@ -83,6 +94,15 @@ export const StepCell = memo(function Cell(props: Props): ReactElement {
           color={ink}
         />
       )}
+      {!hasSymbol && step && (
+        <View
+          style={[
+            styles.pitchMark,
+            getPitchMarkFrame(step, cellHeight),
+            { backgroundColor: noteState === 'audible' ? fill : ink + DIM_ALPHA_HEX },
+          ]}
+        />
+      )}
       {hasSymbol && !step && cellIndex % layout.cellsPerBeat === 0 && <View style={styles.rest} />}
     </View>
   );
@@ -91,5 +111,6 @@ export const StepCell = memo(function Cell(props: Props): ReactElement {
 const styles = StyleSheet.create({
   cell: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   silent: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.danger },
+  pitchMark: { position: 'absolute', left: 0, right: 0, borderRadius: 1 },
   rest: { width: 3, height: 3, borderRadius: 2, backgroundColor: colors.secondaryText },
 });

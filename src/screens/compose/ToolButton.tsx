@@ -40,11 +40,11 @@ export function ToolButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexShrink: 1,
+    flexBasis: 0,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
   },
-  text: { fontFamily: fonts.semiBold, fontSize: 10.5, lineHeight: 14 },
+  text: { fontFamily: fonts.semiBold, fontSize: 10, lineHeight: 14 },
 });

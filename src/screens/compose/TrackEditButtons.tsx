@@ -89,5 +89,5 @@ export function TrackEditButtons({ track, name, onClose }: TrackSheetProps): Rea
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', borderRadius: radii.field, backgroundColor: colors.raised },
-  button: { flexBasis: 0, paddingVertical: spacing.sm + 2 },
+  button: { paddingVertical: spacing.sm + 2 },
 });

@@ -3,7 +3,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import type { Layout } from '../../context/LayoutProvider';
 import type { Subdivision } from '../../modules/composition/track';
 
-const NARROW_MAX_WIDTH = 370;
+const NARROW_MAX_WIDTH = 385;
 
 // The track list scrolls by these figures without measuring its cards.
 export const CARD_BORDER_WIDTH = 1;

@@ -1,0 +1,180 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createNotatedTrack, createPiece, KEBO_GIRO_GONGAN } from '../../../test/factories';
+import { createLargeComposition, LONG_SHAPE } from '../../../test/largeComposition';
+import { renderInApp } from '../../../test/renderInApp';
+import { StepGrid } from '../../components/grid/StepGrid';
+import { StepSymbol } from '../../components/grid/StepSymbol';
+import { compositionOpened } from '../../modules/composition/compositionSlice';
+import { customShapesChanged } from '../../modules/cycle/cycleShapesSlice';
+import { getSample } from '../../modules/instruments/samples';
+import { ComposeScreen } from './ComposeScreen';
+
+// Both render as usual. The spies count their renders.
+jest.mock('../../components/grid/StepGrid', () => ({
+  StepGrid: jest.fn(jest.requireActual('../../components/grid/StepGrid').StepGrid),
+}));
+jest.mock('../../components/grid/StepSymbol', () => ({
+  StepSymbol: jest.fn(jest.requireActual('../../components/grid/StepSymbol').StepSymbol),
+}));
+
+const Tab = createBottomTabNavigator();
+const FRAME_MS = 17;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function renderCompose(
+  composition = createPiece([createNotatedTrack(), createNotatedTrack('gambang')]),
+) {
+  const { store, services } = await renderInApp(
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Compose" component={ComposeScreen} />
+    </Tab.Navigator>,
+  );
+  await act(async () => {
+    store.dispatch(customShapesChanged([LONG_SHAPE]));
+    store.dispatch(compositionOpened({ composition }));
+  });
+  return { store, ...services };
+}
+
+async function pressControl(label) {
+  await act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+async function runStepAction(label, actionName = 'activate') {
+  await act(async () =>
+    fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
+async function playBeats(audioEngine, beatCount, frameCount = 4) {
+  for (let frame = 0; frame < frameCount; frame++) {
+    audioEngine.advanceClock(beatCount / frameCount);
+    await act(async () => jest.advanceTimersByTime(3 * FRAME_MS));
+  }
+}
+
+function getRenderedTrackNames() {
+  return [...new Set(StepGrid.mock.calls.map(([props]) => props.trackName))];
+}
+
+describe('rendering', () => {
+  test('an edit renders only its own row', async () => {
+    await renderCompose();
+    await runStepAction('Saron step 1, rest');
+    StepGrid.mockClear();
+
+    await pressControl('Enter 3');
+
+    expect(getRenderedTrackNames()).toEqual(['Saron']);
+  });
+
+  test('an edit of 12 tracks at 4x over 64 beats renders two cells', async () => {
+    await renderCompose(createLargeComposition(1));
+    await runStepAction('Saron step 1, 1');
+    StepSymbol.mockClear();
+
+    await pressControl('Enter 6');
+
+    expect(StepSymbol.mock.calls.map(([props]) => props.note.degree)).toEqual([6, 2]);
+  });
+
+  test('playback within a gongan renders no row', async () => {
+    const { audioEngine } = await renderCompose();
+    await pressControl('Play composition');
+    await playBeats(audioEngine, 1);
+    StepGrid.mockClear();
+
+    await playBeats(audioEngine, 12, 24);
+
+    expect(getRenderedTrackNames()).toEqual([]);
+  });
+});
+
+test('a key sounds its note in the chosen octave', async () => {
+  const { audioEngine } = await renderCompose();
+  await runStepAction('Gambang step 1, rest');
+
+  await pressControl('High');
+  await pressControl('Enter high 2');
+
+  expect(audioEngine.playedSampleIds.map(getSample)).toMatchObject([
+    { instrument: 'gambang', degree: 2, octave: 1 },
+  ]);
+});
+
+test('a screen reader can clear a step', async () => {
+  await renderCompose();
+
+  await runStepAction('Saron step 2, 6', 'longpress');
+
+  expect(screen.getByLabelText('Saron step 2, rest')).toBeOnTheScreen();
+});
+
+describe('during playback', () => {
+  const TWO_GONGAN = createPiece([
+    createNotatedTrack('saron', `${KEBO_GIRO_GONGAN} 1111 1111 1111 1111`),
+  ]);
+
+  test('an edit reaches the engine without a restart', async () => {
+    const { audioEngine } = await renderCompose();
+    await pressControl('Play composition');
+    await runStepAction('Saron step 1, rest');
+
+    await pressControl('Enter 3');
+
+    expect(audioEngine.schedule.tracks[0].events[0].beat).toBe(0);
+    expect(audioEngine.startCount).toBe(1);
+  });
+
+  test('the view turns to the sounding gongan', async () => {
+    const { audioEngine } = await renderCompose(TWO_GONGAN);
+    await pressControl('Play composition');
+
+    await playBeats(audioEngine, 24);
+
+    expect(screen.getByLabelText('Gongan 2')).toBeChecked();
+  });
+
+  test('the view stays put while the user is editing', async () => {
+    const { audioEngine } = await renderCompose(TWO_GONGAN);
+    await pressControl('Play composition');
+    await runStepAction('Saron step 1, rest');
+
+    await playBeats(audioEngine, 24);
+
+    expect(screen.getByLabelText('Gongan 1')).toBeChecked();
+  });
+
+  test('opening another composition stops the previous one', async () => {
+    const { audioEngine, store } = await renderCompose();
+    await pressControl('Play composition');
+
+    await act(async () => store.dispatch(compositionOpened({ composition: TWO_GONGAN })));
+
+    expect(audioEngine.schedule).toBeNull();
+  });
+});
+
+test('the offer to undo a removal is withdrawn at the next edit', async () => {
+  await renderCompose();
+  await pressControl('Gambang options');
+  await pressControl('Remove');
+  expect(screen.getByText('Gambang removed')).toBeOnTheScreen();
+
+  await pressControl('Mute Saron');
+
+  expect(screen.queryByText('Gambang removed')).toBeNull();
+});
+
+test('a failure to share the notation is reported', async () => {
+  const { share } = await renderCompose();
+  share.shareText.mockRejectedValue(new Error('No share target'));
+  await pressControl('Saron options');
+
+  await pressControl('Share as notation');
+
+  expect(screen.getByText('The notation could not be shared. Try again.')).toBeOnTheScreen();
+});
