@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ExportSheet } from '../../components/export/ExportSheet';
 import { useAppDispatch } from '../../context/store';
 import type { TransportControls } from '../../context/useTransport';
 import { addInstrumentTrack } from '../../modules/editor/trackThunks';
@@ -32,6 +33,7 @@ export function ComposeSheets({ sheet, transport, onSheetChange }: Props): React
     case 'cycle':
       return <CycleSheet transport={transport} onClose={closeSheet} />;
     case 'export':
+      return <ExportSheet onClose={closeSheet} />;
     case 'compositionMenu':
       return <CompositionMenu onClose={closeSheet} />;
     case 'gonganMenu':

@@ -1,6 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { KepatihanLegend } from '../../components/kepatihan/KepatihanLegend';
 import { KepatihanView } from '../../components/kepatihan/KepatihanView';
 import { Sheet } from '../../components/Sheet';
 import { useAppSelector } from '../../context/store';
@@ -32,6 +33,7 @@ export function NotationSheet({ track, name, transport, onClose }: Props): React
       }
     >
       <KepatihanView track={track} cycle={cycle} position={position} />
+      <KepatihanLegend />
     </Sheet>
   );
 }

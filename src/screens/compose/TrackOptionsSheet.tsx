@@ -29,7 +29,14 @@ export function TrackOptionsSheet({ track, name, onClose, onOpenSheet }: Props):
       onPress: createOpener('arrange'),
     },
     { label: 'Show as notation', icon: ScrollText, onPress: createOpener('notation') },
-    { label: 'Share as notation', icon: Send, onPress: () => shareNotation(track) },
+    {
+      label: 'Share as notation',
+      icon: Send,
+      onPress: () => {
+        onClose();
+        void shareNotation(track);
+      },
+    },
   ];
 
   return (
