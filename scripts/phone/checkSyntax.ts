@@ -7,9 +7,11 @@ import { listFiles, readText, runCommand } from './checkTools';
 
 /** The conversion phase builds the syntax tree, and does not resolve Gradle's classes. */
 const GROOVY_PARSE_SCRIPT = `
-  def unit = new org.codehaus.groovy.control.CompilationUnit()
-  args.each { unit.addSource(new File(it)) }
-  unit.compile(org.codehaus.groovy.control.Phases.CONVERSION)`;
+  args.each { filePath ->
+    def unit = new org.codehaus.groovy.control.CompilationUnit()
+    unit.addSource(new File(filePath))
+    unit.compile(org.codehaus.groovy.control.Phases.CONVERSION)
+  }`;
 
 registerDynamicLanguage({ kotlin, swift });
 
