@@ -21,7 +21,7 @@ export function Highlight({ soundingIndex, points, style, testID }: Props): Reac
     return point
       ? { opacity: 1, transform: [{ translateX: point.x }, { translateY: point.y }] }
       : { opacity: 0 };
-  }, [soundingIndex, points]);
+  });
 
   return (
     <Animated.View aria-hidden style={[styles.anchor, anchorStyle]}>

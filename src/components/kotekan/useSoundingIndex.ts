@@ -17,5 +17,5 @@ export function useSoundingIndex(
       return null;
     }
     return Math.floor(((beats - startBeat) / beatCount) * stepCount);
-  }, [position, startBeat, beatCount, stepCount]);
+  });
 }

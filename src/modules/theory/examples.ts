@@ -9,7 +9,7 @@ import type { Part, Technique } from '../kotekan/pattern';
 import type { Schedule } from '../playback/schedule';
 import type { ScheduleSelector } from '../playback/transport';
 import { compilePerformance } from '../repertoire/performance';
-import type { Piece } from '../repertoire/piece';
+import { getPieceTuning, type Piece } from '../repertoire/piece';
 import { findPiece } from '../repertoire/pieces';
 import { selectTuning } from '../settings/settingsSlice';
 import { compileLayers, type FormId } from './formLayers';
@@ -17,17 +17,26 @@ import { compileComparisonPhrase, compileInstrumentPhrase, compileScale } from '
 import { selectDemoOptions, type DemoOptions, type WithTheory } from './theorySlice';
 
 const KOTEKAN_TEMPO = 96;
-/** A form example ends this long after its closing gong, before beat 1 comes round. */
-const BEATS_AFTER_GONG = 0.5;
+/** An example ends this long after its closing gong, before the next step. */
+const BEATS_AFTER_GONG = 1 / 8;
 
 export const ENSEMBLE_PIECES: Record<Tuning, Piece> = {
   pelog: findPiece('kebo-giro')!,
   slendro: findPiece('manyar-sewu')!,
 };
 
+/** Plays a form from one gong to the next. */
 function compileForm(formId: FormId, tuning: Tuning): Schedule {
   const schedule = compileLayers(formId, STROKES.length, tuning);
   return { ...schedule, elapsedBeatLimit: schedule.loopEndBeat + BEATS_AFTER_GONG };
+}
+
+/** Plays a piece once, in its own tuning, up to its last gong. */
+function compilePiece(pieceId: string, currentTuning: Tuning): Schedule {
+  const piece = findPiece(pieceId)!;
+  const schedule = compilePerformance(piece, getPieceTuning(piece, currentTuning));
+  const gongBeat = schedule.loopEndBeat - 1;
+  return { ...schedule, elapsedBeatLimit: gongBeat - schedule.startBeat + BEATS_AFTER_GONG };
 }
 
 function compileKotekan(technique: Technique, tuning: Tuning, mutedPart: Part | null): Schedule {
@@ -54,7 +63,9 @@ const EXAMPLES = {
   telu: tuning => playOnce(compileKotekan('telu', tuning, null)),
   empat: tuning => playOnce(compileKotekan('empat', tuning, null)),
   javaneseImbal: tuning => playOnce(compileKotekan('javaneseImbal', tuning, null)),
-  keboGiro: () => playOnce(compilePerformance(ENSEMBLE_PIECES.pelog, 'pelog')),
+  keboGiro: tuning => compilePiece('kebo-giro', tuning),
+  gangsaran: tuning => compilePiece('gangsaran', tuning),
+  udanMas: tuning => compilePiece('udan-mas', tuning),
 
   // The illustrations, which have a Stop button.
   pelogPhrase: () => compileComparisonPhrase('pelog'),

@@ -29,10 +29,9 @@ export function CellStep({
   onPress,
   onClear,
 }: Props): ReactElement {
-  const soundingStyle = useAnimatedStyle(
-    () => ({ opacity: soundingIndex.get() === index ? 1 : 0 }),
-    [soundingIndex, index],
-  );
+  const soundingStyle = useAnimatedStyle(() => ({
+    opacity: soundingIndex.get() === index ? 1 : 0,
+  }));
 
   return (
     <Touchable

@@ -12,8 +12,8 @@ export const CULTURAL_CONTEXT: Article = {
     {
       heading: 'Music for an occasion',
       paragraphs: [
-        'Many pieces have a particular job. At a Javanese wedding, [Kebo Giro](keboGiro) is played for the meeting of the bride and groom. At the palace of Yogyakarta, Gangsaran, a piece on one repeated tone, is part of the music for Lawung, a warrior dance in which men carry long poles. Udan Mas, “Golden Rain”, is played as an audience leaves.',
-        'Puspawarna, “kinds of flowers”, is a [ketawang](ketawang) for the entrance of a prince. It is attributed to Mangkunegara IV, who reigned from 1853 to 1881. It has travelled further than any other gamelan piece: a recording is on the Golden Record aboard the Voyager spacecraft.',
+        'Many pieces have a particular job. At a Javanese wedding, [Kebo Giro](keboGiro) is played for the meeting of the bride and groom. At the palace of Yogyakarta, [Gangsaran](gangsaran), a piece on one repeated tone, is part of the music for Lawung, a warrior dance in which men carry long poles. [Udan Mas](udanMas), “Golden Rain”, is played as an audience leaves.',
+        'Puspawarna, “kinds of flowers”, is a [ketawang](ketawang) for the entrance of a prince. It is attributed to Mangkunegara IV, who reigned from 1853 to 1881. It has travelled a long way: a recording is on the Golden Record aboard the Voyager spacecraft.',
       ],
     },
     {

@@ -19,13 +19,13 @@ export const INSTRUMENT_FAMILY: Article = {
       heading: 'The decoration',
       paragraphs: [
         'A bonang is two rows of small kettles. The [bonang barung](bonangBarung) leads by anticipating the melody, and often plays the opening solo. The [bonang panerus](bonangPanerus) is an octave higher and twice as fast. The kettles are not in scale order, and can be moved to suit the mode.',
-        'The [gendér](gender) has thin bars over tubes and is played with two mallets, in soft patterns that lead towards the melody’s main notes. A full set has three: one for sléndro and two for pélog. The [gambang](gambang) has wooden bars. Its notes fade quickly and need no damping, so it plays fast runs in octaves.',
+        'The [gendér](gender) has thin bars over tubes and is played with two mallets, in soft patterns that lead towards the melody’s main notes. A full set has three: one for sléndro and two for pélog. The [gambang](gambang) has wooden bars, which need no damping, and plays fast runs in octaves.',
       ],
     },
     {
       heading: 'The punctuation',
       paragraphs: [
-        'The [kenong](kenong) are large kettles that rest on cords around their player, with the [kethuk](kethuk) and [kempyang](kempyang) close by. At the back, the [kempul](kempul) hang from a rack beside the gongs. The [gong ageng](gongAgeng) is the largest and lowest instrument of all. The middle-sized [gong suwukan](gongSuwukan) often ends the cycles inside a piece, saving the great gong for the last.',
+        'The [kenong](kenong) are large kettles that rest on cords around their player, with the [kethuk](kethuk) and [kempyang](kempyang) close by. At the back, the [kempul](kempul) hang from a rack beside the gongs. The [gong ageng](gongAgeng) is the largest and lowest instrument of all. In a [lancaran](lancaran), the middle-sized [gong suwukan](gongSuwukan) ends the inner cycles, saving the great gong for the last.',
       ],
     },
     {
@@ -43,6 +43,7 @@ export const INSTRUMENT_FAMILY: Article = {
     SOURCES.groveGender,
     SOURCES.groveKendang,
     SOURCES.sumarsamGong,
+    citeWikipedia('Lancaran'),
     citeWikipedia('Gambang'),
     citeWikipedia('Kendang'),
   ],

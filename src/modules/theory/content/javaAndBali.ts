@@ -4,9 +4,9 @@ import { citeWikipedia, SOURCES } from '../sources';
 export const JAVA_AND_BALI: Article = {
   id: 'javaAndBali',
   title: 'Java and Bali',
-  summary: 'Two islands, two ways of playing together',
+  summary: 'Two islands, two ways to play',
   introduction:
-    'Java and Bali are neighbours, and both have gamelan. The bronze is related, but the two islands make very different music with it.',
+    'Java and Bali are neighbours, and both have gamelan. The instruments are related, but the two islands make very different music with them.',
   sections: [
     {
       heading: 'Java: layers around one melody',

@@ -22,7 +22,7 @@ export const KOTEKAN: Article = {
         '[Nyog cag](nyogCag) is the simplest to describe. The two parts take alternate notes of one line, like two feet walking.',
         '[Kotekan telu](telu) is named for the number three. It uses three neighbouring tones. One part has the low and the middle tone, the other has the middle and the high, and both strike the middle one together. Because a pattern of three tones is turning against a beat of four strokes, the accents keep shifting.',
         '[Kotekan empat](empat) is named for four. One part has the lower two tones and the other has the upper two, so none is shared. The lowest and the highest sound together, about a fifth apart, and that ringing interval picks out a rhythm of its own.',
-        'Telu and empat each have many figures. The Lab uses one of each, and moves it to land on every note of your cell.',
+        'Telu and empat can each be played in more than one way. The Lab uses one figure of each, and moves it to land on every note of your cell.',
       ],
     },
     {

@@ -61,7 +61,7 @@ export function TuningIllustration({ width }: { width: number }): ReactElement {
       >
         {struck
           ? `${TUNING_NAMES[struck.tuning]} ${describeSample(struck.sample)}`
-          : 'Tap a bar, or play one phrase in each tuning.'}
+          : 'Tap a bar. Piano keys run up the middle.'}
       </Text>
     </Card>
   );
