@@ -37,11 +37,11 @@ function CueLights({ sampleId, cue, frame }: CueProps): ReactElement {
     const { nextSampleIds, progress } = cue.get();
     const opacity = MIN_CUE_OPACITY + (1 - MIN_CUE_OPACITY) * progress;
     return { opacity: nextSampleIds.includes(sampleId) ? opacity : 0 };
-  }, [cue, sampleId]);
+  });
   const glowStyle = useAnimatedStyle(() => {
     const { soundingSampleIds, soundingLevel } = cue.get();
     return { opacity: soundingSampleIds.includes(sampleId) ? soundingLevel : 0 };
-  }, [cue, sampleId]);
+  });
   return (
     <>
       <Animated.View style={[styles.glow, frame, glowStyle]} />
@@ -75,7 +75,6 @@ export const KeyView = memo(function KeyOverlay(props: Props) {
         glow.set(withTiming(0, GLOW_FADE));
       }
     },
-    [strikeCounts, keyIndex],
   );
   const glowStyle = useAnimatedStyle(() => ({ opacity: glow.get() }));
 

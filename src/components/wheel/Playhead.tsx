@@ -26,7 +26,7 @@ export const Playhead = memo(function PlayheadView({ position, beatCount, size, 
       opacity: beats === null ? 0 : 1,
       transform: [{ rotate: `${getPlayheadAngle(beats ?? 0, beatCount)}deg` }],
     };
-  }, [position, beatCount]);
+  });
 
   const center = size / 2;
   const tipY = center - radius;

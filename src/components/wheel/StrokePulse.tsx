@@ -47,7 +47,7 @@ export function StrokePulse({ stroke, beatStrokes, geometry, position }: Props):
         { scale: 1 + growth * strength * strength },
       ],
     };
-  }, [position, stroke, beatStrokes, geometry, radius, growth]);
+  });
 
   return (
     <Animated.View aria-hidden style={[styles.pulse, pulseStyle]}>
