@@ -2,9 +2,9 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { STAND_IN_BANK } from '../../dev/bank/standInTones';
 import { LANCARAN } from '../../src/modules/cycle/forms';
 import { parseLarasFile, serializeLarasFile } from '../../src/modules/library/larasFile';
+import { CACHED_STAND_IN_BANK } from '../../test/audio/cachedStandInBank';
 import { readWav } from '../../test/audio/readWav';
 import { createNotatedTrack, createPiece } from '../../test/factories';
 import { readMidi } from '../../test/midi/replayMidi';
@@ -39,7 +39,7 @@ async function runCommand(commandLine, environment = {}) {
   const output = { log: jest.fn(), error: jest.fn() };
   const exitCode = await runExportCommand(commandLine.split(' '), {
     workingDirectory,
-    openBank: async () => STAND_IN_BANK,
+    openBank: async () => CACHED_STAND_IN_BANK,
     output,
     ...environment,
   });

@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+import type { Composition } from '../../../src/modules/composition/composition';
+import { createNotatedTrack, createPiece } from '../../factories';
+import { createLargeComposition, LONG_SHAPE } from '../../largeComposition';
+import { pressButton } from '../fixtures';
+import { openInCompose } from '../steps/compose';
+import { corruptRecordings, downloadExport } from '../steps/export';
+import type { Scene } from './scene';
+
+const SKETCH = createPiece(
+  (['saron', 'bonangBarung', 'kendhang'] as const).map(id => createNotatedTrack(id)),
+  { name: 'Evening sketch', tempo: 112 },
+);
+
+const LONGEST = {
+  ...createLargeComposition(8),
+  name: 'Gendhing for a long night '.repeat(3).slice(0, 60),
+  tempo: 40,
+};
+
+const CROWDED = {
+  ...LONGEST,
+  tracks: LONGEST.tracks.map(track => ({ ...track, octaveDoubling: true })),
+};
+
+function createExportScene(
+  name: string,
+  composition: Composition,
+  act: (page: Page) => Promise<unknown> = async () => {},
+): Scene {
+  return {
+    name: `export-${name}`,
+    async setUp(page) {
+      await openInCompose(page, composition, { shapes: [LONG_SHAPE] });
+      await pressButton(page, 'Export');
+      await page.getByRole('dialog', { name: 'Export' }).waitFor();
+      await act(page);
+    },
+  };
+}
+
+export const exportScenes: Scene[] = [
+  createExportScene('formats', SKETCH),
+  createExportScene('base-only', createPiece([])),
+  createExportScene('nothing-audible', createPiece([], { baseMuted: true })),
+  createExportScene('progress', LONGEST, async page => {
+    await pressButton(page, 'Audio');
+    await page.getByText(/^[1-9]\d%$/).waitFor();
+  }),
+  createExportScene('shared', SKETCH, page => downloadExport(page, 'Audio')),
+  createExportScene('midi-warning', CROWDED, page => downloadExport(page, 'MIDI')),
+  createExportScene('no-space', LONGEST, async page => {
+    await pressButton(page, 'Stems');
+    await page.getByText('Not enough storage to export').waitFor();
+  }),
+  createExportScene('failed', SKETCH, async page => {
+    await corruptRecordings(page);
+    await pressButton(page, 'Audio');
+    await page.getByText('Export failed – try again').waitFor();
+  }),
+];
