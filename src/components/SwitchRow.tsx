@@ -19,10 +19,9 @@ interface Props {
 
 /** A switch whose whole row is the touch target. */
 export function SwitchRow({ label, description, isOn, onChange, disabled }: Props): ReactElement {
-  const thumbStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 140 }) }] }),
-    [isOn],
-  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 140 }) }],
+  }));
   return (
     <Touchable
       role="switch"

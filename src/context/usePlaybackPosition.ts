@@ -12,7 +12,7 @@ export type PlaybackPosition = DerivedValue<number | null>;
 export function usePlaybackPosition(sourceId: string): PlaybackPosition {
   const { position } = usePlayback();
   const isPlaying = useAppSelector(state => selectTransportStatus(state, sourceId) === 'playing');
-  return useDerivedValue(() => (isPlaying ? position.get() : null), [isPlaying, position]);
+  return useDerivedValue(() => (isPlaying ? position.get() : null));
 }
 
 /**
@@ -31,7 +31,6 @@ export function usePlaybackStep(position: PlaybackPosition, stepBeatCount = 1): 
         scheduleOnRN(setStepIndex, current);
       }
     },
-    [position, stepBeatCount],
   );
   return stepIndex;
 }

@@ -25,10 +25,7 @@ export function Sidebar({ isOpen }: { isOpen: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   const layout = useLayout();
   const width = getSidebarWidth(layout.width, isOpen);
-  const widthStyle = useAnimatedStyle(
-    () => ({ width: withTiming(width, { duration: 220 }) }),
-    [width],
-  );
+  const widthStyle = useAnimatedStyle(() => ({ width: withTiming(width, { duration: 220 }) }));
   const setIsOpen = (sidebarOpen: boolean): void => {
     dispatch(settingsChanged({ sidebarOpen }));
   };
