@@ -27,7 +27,7 @@ export function usePlaybackStep(position: PlaybackPosition, stepBeatCount = 1): 
       return beats === null ? null : Math.floor(beats / stepBeatCount);
     },
     (current, previous) => {
-      if (current !== previous || current === null) {
+      if (current !== previous) {
         scheduleOnRN(setStepIndex, current);
       }
     },
