@@ -29,5 +29,10 @@ export function PieceWheel({ piece, size, position }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   center: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  hub: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, backgroundColor: colors.background },
+  hub: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.background,
+  },
 });

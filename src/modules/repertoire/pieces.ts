@@ -23,7 +23,13 @@ export const PIECES: readonly Piece[] = [
     ],
     editorialNote:
       'We found descriptions of Gangsaran but no score, so the tone and its rhythm are our choice. The drumming is borrowed from the lancaran.',
-    sources: [SOURCES.lancaran, SOURCES.gangsaranCourse, SOURCES.kratonJogja, SOURCES.guntursari, SOURCES.lancaranDrumming],
+    sources: [
+      SOURCES.lancaran,
+      SOURCES.gangsaranCourse,
+      SOURCES.kratonJogja,
+      SOURCES.guntursari,
+      SOURCES.lancaranDrumming,
+    ],
   },
   {
     id: 'kebo-giro',

@@ -51,7 +51,7 @@ export const PieceNotation = memo(function Notation(props: Props) {
           position={position}
           buka={buka}
           gonganLabels={piece.gonganLabels}
- onLineChange={onLineChange}
+          onLineChange={onLineChange}
         />
         <View style={styles.divider} />
         <KepatihanLegend />

@@ -35,7 +35,7 @@ export function PiecePage({ piece }: { piece: Piece }): ReactElement {
       position={player.position}
       trackIndex={trackIndex}
       onTrackIndexChange={setTrackIndex}
- onLineChange={followLine}
+      onLineChange={followLine}
     />
   );
 
@@ -48,7 +48,11 @@ export function PiecePage({ piece }: { piece: Piece }): ReactElement {
           {actions}
           {article}
         </ScrollView>
-        <ScrollView {...scrollViewProps} style={styles.column} contentContainerStyle={[styles.content, styles.right]}>
+        <ScrollView
+          {...scrollViewProps}
+          style={styles.column}
+          contentContainerStyle={[styles.content, styles.right]}
+        >
           {notation}
         </ScrollView>
       </View>

@@ -37,7 +37,8 @@ export function useLineFollower(isPlaying: boolean): LineFollower {
           contentY <= scrollOffset.current + height - margin;
 
         const contentY = windowY - top + scrollOffset.current;
-        const isWatched = previousContentY.current === null || isInView(previousContentY.current, 0);
+        const isWatched =
+          previousContentY.current === null || isInView(previousContentY.current, 0);
         previousContentY.current = contentY;
         if (isWatched && !isInView(contentY, EDGE_MARGIN)) {
           ref.current?.scrollTo({ y: contentY - LINE_TOP_OFFSET, animated: !isMotionReduced });
