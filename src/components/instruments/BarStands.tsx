@@ -127,9 +127,6 @@ export function GenderStand({ stand, getFill }: StandProps): ReactElement {
               stroke={materialColors.pin}
               strokeOpacity={0.32}
             />
-            {getNodes(body).map(nodeY => (
-              <Pin key={nodeY} body={body} y={nodeY} />
-            ))}
           </G>
         );
       })}
@@ -137,7 +134,7 @@ export function GenderStand({ stand, getFill }: StandProps): ReactElement {
         d={traceNodes(stand, 0) + traceNodes(stand, 1)}
         stroke={materialColors.pin}
         strokeOpacity={0.75}
-        strokeWidth={1.2}
+        strokeWidth={1.6}
       />
     </G>
   );
@@ -171,7 +168,7 @@ export function GambangStand({ stand, getFill }: StandProps): ReactElement {
             cx={getCenter(body).cx}
             cy={getNodes(body)[0]}
             r={getPinRadius(body)}
-            fill={getFill('boss')}
+            fill={materialColors.cavity}
           />
         </G>
       ))}

@@ -6,7 +6,7 @@ import type { StandProps } from './BarStands';
 import { materialColors, type GetFill } from './Materials';
 
 /** A boss is at least this wide where its gong allows, so that its digit can be read. */
-const MIN_BOSS_RADIUS = 11.5;
+const MIN_BOSS_RADIUS = 12.5;
 
 interface DiscProps {
   body: Bounds;
@@ -20,7 +20,7 @@ interface DiscProps {
 function BossedDisc({ body, fill, bossScale, getFill }: DiscProps): ReactElement {
   const center = getCenter(body);
   const radius = body.width / 2;
-  const bossRadius = Math.max(radius * bossScale, Math.min(MIN_BOSS_RADIUS, radius * 0.6));
+  const bossRadius = Math.max(radius * bossScale, Math.min(MIN_BOSS_RADIUS, radius * 0.7));
   const faceRadius = (radius + bossRadius) * 0.53;
   const getShadow = (offset: number): { cx: number; cy: number; fill: string } => ({
     cx: center.cx + offset / 2,
@@ -40,7 +40,7 @@ function BossedDisc({ body, fill, bossScale, getFill }: DiscProps): ReactElement
         strokeOpacity={0.3}
       />
       <Circle {...getShadow(bossRadius * 0.16)} r={bossRadius * 1.04} fillOpacity={0.36} />
-      <Circle {...center} r={bossRadius} fill={getFill('boss')} />
+      <Circle {...center} r={bossRadius} fill={getFill('polishedBoss')} />
     </G>
   );
 }

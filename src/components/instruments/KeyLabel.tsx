@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getKendhangStroke } from '../../modules/instruments/kendhang';
 import { hasBars, type KeyLayout } from '../../modules/play/keyLayout';
 import { getSpokenName, type PlacedKey } from '../../modules/play/keys';
@@ -11,6 +11,7 @@ import { materialColors } from './Materials';
 
 const MIN_NAMED_BAR_WIDTH = 33;
 const MIN_NAMED_BAR_HEIGHT = 96;
+const MIN_NAMED_DRUM_HEAD_WIDTH = 56;
 
 function KeyName(props: { name: string; fontSize: number; color: string }): ReactElement {
   const { name, fontSize, color } = props;
@@ -42,7 +43,14 @@ export function KeyLabel({ layout, placedKey }: Props): ReactElement | null {
   if (layout.construction === 'kendhang') {
     const { name, drum } = getKendhangStroke(note.degree);
     const fontSize = clamp(body.width * 0.22, 10, 22);
-    return <KeyName name={name.replace(`${drum} `, '')} fontSize={fontSize} color={color} />;
+    return (
+      <View style={styles.drumHead}>
+        <KeyName name={name.replace(`${drum} `, '')} fontSize={fontSize} color={color} />
+        {body.width >= MIN_NAMED_DRUM_HEAD_WIDTH && (
+          <KeyName name={drum} fontSize={Math.max(9, fontSize * 0.58)} color={materialColors.pin} />
+        )}
+      </View>
+    );
   }
   if (sample.tuning === 'both') {
     return null;
@@ -67,4 +75,7 @@ export function KeyLabel({ layout, placedKey }: Props): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ name: { fontFamily: fonts.semiBold } });
+const styles = StyleSheet.create({
+  name: { fontFamily: fonts.semiBold },
+  drumHead: { alignItems: 'center' },
+});

@@ -47,6 +47,12 @@ const VERTICAL_GRADIENTS = {
 const RADIAL_GRADIENTS = {
   kettle: gradients.kettle,
   boss: gradients.boss,
+  // Light to its edge, so that an octave dot shows on it.
+  polishedBoss: [
+    [0, '#FFF6DA'],
+    [0.6, '#EFC878'],
+    [1, '#C9963F'],
+  ],
   forgedBronze: [
     [0, '#8A6630'],
     [0.5, '#46321A'],

@@ -1,4 +1,4 @@
-import { clamp, modulo } from '../../utils/math';
+import { modulo } from '../../utils/math';
 
 export interface WheelGeometry {
   readonly size: number;
@@ -23,7 +23,7 @@ export function getWheelGeometry(size: number, beatCount: number): WheelGeometry
   const gongSize = ringWidth * 1.16;
   const ringRadius = (size - gongSize) / 2;
   const beatSpacing = 2 * ringRadius * Math.sin(Math.PI / beatCount);
-  const markerSize = Math.min(gongSize, beatSpacing * 1.4);
+  const markerSize = Math.min(gongSize, beatSpacing * 1.3);
   return {
     size,
     beatCount,
@@ -32,7 +32,7 @@ export function getWheelGeometry(size: number, beatCount: number): WheelGeometry
     hubRadius: size * 0.215,
     beatSpacing,
     markerSize,
-    gongSize: clamp(beatSpacing * 1.5, markerSize, gongSize),
+    gongSize: Math.min(gongSize, beatSpacing * 1.4),
   };
 }
 

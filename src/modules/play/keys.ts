@@ -22,7 +22,6 @@ export interface PlacedKey extends Key {
 export interface Stand {
   readonly bounds: Rect;
   readonly keys: readonly PlacedKey[];
-  readonly name?: string;
 }
 
 const SPOKEN_NAMES = ['ji', 'ro', 'lu', 'pat', 'ma', 'nem', 'pi'];

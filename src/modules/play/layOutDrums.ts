@@ -15,7 +15,6 @@ export function layOutDrums(keys: readonly Key[], area: Rect): Stand[] {
     );
     return {
       bounds,
-      name: drum,
       keys: cells.map((cell, index) => ({
         ...drumKeys[index],
         bounds: cell,
