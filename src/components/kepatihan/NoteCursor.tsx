@@ -27,7 +27,7 @@ export function NoteCursor({ position, path, metrics, onLineChange }: Props): Re
   const tickIndex = useDerivedValue(() => {
     const beat = position.get();
     return beat === null ? -1 : Math.floor((beat - startBeat) * TICKS_PER_BEAT);
-  }, [position, startBeat]);
+  });
   const style = useAnimatedStyle(() => {
     const index = tickIndex.get();
     const isOnPage = index >= 0 && index < xs.length;
@@ -38,7 +38,7 @@ export function NoteCursor({ position, path, metrics, onLineChange }: Props): Re
         { translateY: isOnPage ? ys[index] - height / 2 : 0 },
       ],
     };
-  }, [tickIndex, xs, ys, width, height]);
+  });
   useAnimatedReaction(
     (): number | undefined => ys[tickIndex.get()],
     (y, previousY) => {
@@ -46,7 +46,6 @@ export function NoteCursor({ position, path, metrics, onLineChange }: Props): Re
         scheduleOnRN(onLineChange, y);
       }
     },
-    [tickIndex, ys, onLineChange],
   );
 
   return <Animated.View testID="note-cursor" style={[styles.cursor, { width, height }, style]} />;

@@ -8,7 +8,7 @@ import { arrangePiece, parseBuka } from './arrangePiece';
 import type { Piece } from './piece';
 
 /** Less than the shortest step, so the gong stroke sounds and the step after it does not. */
-const BEATS_AFTER_GONG = 1 / 8;
+export const BEATS_AFTER_GONG = 1 / 8;
 /** The engine renders ahead of what is heard, so a gong sooner than this may have passed. */
 const MIN_ENDING_SECONDS = 0.3;
 

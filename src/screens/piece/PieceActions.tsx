@@ -1,28 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useLibraryActions } from '../../components/library/useLibraryActions';
+import { PracticeSheet } from '../../components/practice/PracticeSheet';
 import { spacing } from '../../components/theme';
 import { useAppSelector } from '../../context/store';
-import { arrangePiece } from '../../modules/repertoire/arrangePiece';
+import type { Composition } from '../../modules/composition/composition';
+import { arrangePiece, parseBuka } from '../../modules/repertoire/arrangePiece';
 import type { Piece } from '../../modules/repertoire/piece';
 import { selectTuning } from '../../modules/settings/settingsSlice';
 
 interface Props {
   piece: Piece;
-  /** Called before the app moves to another tab. */
-  onLeave: () => void;
+  /** Called once the piece is open in Compose. */
+  onLoad: () => void;
 }
 
-export function PieceActions({ piece, onLeave }: Props): ReactElement {
+export function PieceActions({ piece, onLoad }: Props): ReactElement {
   const navigation = useNavigation();
   const { openComposition } = useLibraryActions();
   const tuning = useAppSelector(selectTuning);
+  const [practiceComposition, setPracticeComposition] = useState<Composition | null>(null);
 
   const loadPiece = async (): Promise<void> => {
     if (await openComposition(arrangePiece(piece, tuning))) {
-      onLeave();
+      onLoad();
       navigation.navigate('Compose');
     }
   };
@@ -30,6 +33,20 @@ export function PieceActions({ piece, onLeave }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <Button size="small" label="Load into sequencer" onPress={loadPiece} style={styles.button} />
+      <Button
+        size="small"
+        label="Practise"
+        onPress={() => setPracticeComposition(arrangePiece(piece, tuning))}
+        style={styles.button}
+      />
+      {practiceComposition && (
+        <PracticeSheet
+          composition={practiceComposition}
+          shape={piece.form.shape}
+          buka={parseBuka(piece)}
+          onClose={() => setPracticeComposition(null)}
+        />
+      )}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function PiecePage({ piece }: { piece: Piece }): ReactElement {
 
   const hero = <PieceHero piece={piece} position={player.position} wheelSize={wheelSize} />;
   const listenBar = <ListenBar piece={piece} player={player} />;
-  const actions = <PieceActions piece={piece} onLeave={player.stop} />;
+  const actions = <PieceActions piece={piece} onLoad={player.stop} />;
   const article = <PieceArticle piece={piece} />;
   const notation = (
     <PieceNotation

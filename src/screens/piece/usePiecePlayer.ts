@@ -55,7 +55,7 @@ export function usePiecePlayer(piece: Piece): PiecePlayer {
   const position = useDerivedValue(() => {
     const beat = performedPosition.get();
     return beat === null ? null : getWrittenPosition(beat, repeatedBeatCount);
-  }, [performedPosition, repeatedBeatCount]);
+  });
 
   const restoreTuning = (): void => {
     dispatch(settingsChanged({ tuning: getPieceTuning(piece, currentTuning) }));
