@@ -3,6 +3,7 @@ import type { ShareService } from '../src/modules/export/shareService';
 import type { DocumentPicker } from '../src/modules/library/documentPicker';
 import type { KeyValueStorage } from '../src/modules/library/keyValueStorage';
 import type { AudioEngine } from '../src/modules/playback/audioEngine';
+import { browserSharedContainer } from './browserSharedContainer';
 import type { MemoryFileService } from './memoryFileService';
 
 /** Chromium drops downloads that start in too quick a succession. */
@@ -67,5 +68,6 @@ export function createBrowserServices(
     share: createShareService(files),
     documentPicker,
     haptics: { playTick: () => navigator.vibrate?.(8) },
+    sharedContainer: browserSharedContainer,
   };
 }

@@ -1,5 +1,6 @@
 import { FakeAudioEngine } from '../dev/fakeAudioEngine';
 import { MemoryFileService } from '../dev/memoryFileService';
+import { FakeSharedContainer } from './fakeSharedContainer';
 import { FakeStorage } from './fakeStorage';
 
 export function createFakeServices(storage = new FakeStorage()) {
@@ -15,5 +16,6 @@ export function createFakeServices(storage = new FakeStorage()) {
     },
     documentPicker: { pickDocument: jest.fn().mockResolvedValue(null) },
     haptics: { playTick: jest.fn() },
+    sharedContainer: new FakeSharedContainer(),
   };
 }

@@ -4,6 +4,7 @@ import type { ShareService } from '../modules/export/shareService';
 import type { DocumentPicker } from '../modules/library/documentPicker';
 import type { KeyValueStorage } from '../modules/library/keyValueStorage';
 import type { AudioEngine } from '../modules/playback/audioEngine';
+import type { SharedContainer } from '../modules/plugin/sharedContainer';
 
 /** Everything outside JavaScript that the app uses. The entry point creates it. */
 export interface Services {
@@ -13,4 +14,5 @@ export interface Services {
   readonly share: ShareService;
   readonly documentPicker: DocumentPicker;
   readonly haptics: Haptics;
+  readonly sharedContainer: SharedContainer;
 }
