@@ -10,7 +10,7 @@ import { colors, fonts } from '../theme';
 import { materialColors } from './Materials';
 
 const MIN_NAMED_BAR_WIDTH = 33;
-const MIN_NAMED_BAR_HEIGHT = 96;
+const MIN_NAMED_BAR_HEIGHT = 80;
 const MIN_NAMED_DRUM_HEAD_WIDTH = 56;
 
 function KeyName(props: { name: string; fontSize: number; color: string }): ReactElement {
@@ -59,8 +59,10 @@ export function KeyLabel({ layout, placedKey }: Props): ReactElement | null {
     return <NoteLabel note={note} fontSize={clamp(body.width * 0.2, 13, 30)} color={color} />;
   }
 
-  const fontSize = clamp(Math.min(body.width * 0.54, body.height * 0.3), 14, 34);
-  const hasRoomForName = body.width >= MIN_NAMED_BAR_WIDTH && body.height >= MIN_NAMED_BAR_HEIGHT;
+  // The shortest bar decides, so that all labels match.
+  const barLength = Math.min(...layout.keys.filter(key => key.sample).map(key => key.body.height));
+  const fontSize = clamp(Math.min(body.width * 0.54, barLength * 0.24), 14, 34);
+  const hasRoomForName = body.width >= MIN_NAMED_BAR_WIDTH && barLength >= MIN_NAMED_BAR_HEIGHT;
   return (
     <>
       <NoteLabel note={note} fontSize={fontSize} color={color} />

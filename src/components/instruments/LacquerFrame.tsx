@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { KeyLayout } from '../../modules/play/keyLayout';
 import { createRange } from '../../utils/arrays';
 import { colors, radii } from '../theme';
@@ -10,6 +10,8 @@ const VINE_PATH =
   'M0 0C2-4.5 8-5 11-2.5C7.5-2.5 5 0 0 0ZM12 0C14 4.5 20 5 23 2.5C19.5 2.5 17 0 12 0Z';
 const VINE_LENGTH = 24;
 const ROSETTE_PATH = 'M0-4.5L2-2L4.5 0L2 2L0 4.5L-2 2L-4.5 0L-2-2Z';
+const PETAL_PATH = 'M0-17C18-34 20-56 0-78C-20-56-18-34 0-17Z';
+const MIN_MEDALLION_RADIUS = 17;
 
 /** Two vines that grow outwards from a rosette at the origin. */
 function Carving({ halfLength }: { halfLength: number }): ReactElement {
@@ -35,12 +37,43 @@ function Carving({ halfLength }: { halfLength: number }): ReactElement {
   );
 }
 
+/** An eight-petalled flower at the origin, 100 in radius. */
+function Medallion(): ReactElement {
+  return (
+    <G fill={colors.trim} stroke={colors.trim} strokeWidth={2}>
+      <Circle r={98} fill="none" strokeOpacity={0.5} />
+      <Circle
+        r={88}
+        fill="none"
+        strokeOpacity={0.5}
+        strokeWidth={5}
+        strokeDasharray={[0.1, 17.18]}
+        strokeLinecap="round"
+      />
+      {createRange(8).map(index => (
+        <Path
+          key={index}
+          d={PETAL_PATH}
+          transform={`rotate(${index * 45})`}
+          fillOpacity={index % 2 === 0 ? 0.5 : 0.2}
+          strokeOpacity={0.6}
+        />
+      ))}
+      <Circle r={11} fillOpacity={0.8} strokeOpacity={0} />
+    </G>
+  );
+}
+
 /** The red and gold case that every instrument sits in. */
 export function LacquerFrame(props: { layout: KeyLayout; getFill: GetFill }): ReactElement {
-  const { width, height, frameHeight } = props.layout;
+  const { width, height, frameHeight, stands } = props.layout;
   const trimInset = frameHeight * 0.22;
   const carvingInset = frameHeight * 0.6;
   const scale = frameHeight / 24;
+  // An instrument that is narrower than its case gets a medallion on each side.
+  const sideWidth = Math.min(...stands.map(stand => stand.bounds.x)) - trimInset;
+  const medallionRadius = Math.min(sideWidth * 0.34, height * 0.22);
+  const medallionInset = trimInset + sideWidth / 2;
   return (
     <G>
       <Rect width={width} height={height} rx={radii.card} fill={props.getFill('lacquer')} />
@@ -59,6 +92,12 @@ export function LacquerFrame(props: { layout: KeyLayout; getFill: GetFill }): Re
           <Carving halfLength={(width / 2 - frameHeight) / scale} />
         </G>
       ))}
+      {medallionRadius >= MIN_MEDALLION_RADIUS &&
+        [medallionInset, width - medallionInset].map(x => (
+          <G key={x} transform={`translate(${x} ${height / 2}) scale(${medallionRadius / 100})`}>
+            <Medallion />
+          </G>
+        ))}
     </G>
   );
 }

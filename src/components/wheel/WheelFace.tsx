@@ -6,6 +6,9 @@ import { colors } from '../theme';
 import { StrokeGlyph } from './StrokeGlyph';
 import { getBeatPoint, getWheelGeometry } from './wheelGeometry';
 
+/** Without the empty beats between them, markers need not shrink beyond this beat count. */
+const MAX_SIZING_BEAT_COUNT = 24;
+
 interface Props {
   cycle: Cycle;
   size: number;
@@ -15,6 +18,9 @@ interface Props {
 /** The ring and its markers. */
 export const WheelFace = memo(function WheelFaceView({ cycle, size, hasEmptyBeats }: Props) {
   const geometry = getWheelGeometry(size, cycle.beats);
+  const { gongSize, markerSize } = hasEmptyBeats
+    ? geometry
+    : getWheelGeometry(size, Math.min(cycle.beats, MAX_SIZING_BEAT_COUNT));
   const beats = getBeatStrokes(cycle)
     .map((stroke, index) => ({ stroke, beat: index + 1 }))
     .filter(({ stroke }) => hasEmptyBeats || stroke !== null);
@@ -32,7 +38,7 @@ export const WheelFace = memo(function WheelFaceView({ cycle, size, hasEmptyBeat
         <StrokeGlyph
           key={beat}
           stroke={stroke}
-          size={stroke === 'gong' ? geometry.gongSize : geometry.markerSize}
+          size={stroke === 'gong' ? gongSize : markerSize}
           {...getBeatPoint(geometry, beat)}
         />
       ))}

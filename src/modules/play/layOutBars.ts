@@ -9,13 +9,16 @@ import {
 } from './rect';
 
 const MIN_BAR_WIDTH = 30;
-const MAX_ROW_COUNT = 3;
+const MIN_ROW_HEIGHT = 50;
 /** The saron family, with at most this many keys, is never divided. */
 const MAX_UNDIVIDED_KEY_COUNT = 11;
 const SILENT_KEY_WEIGHT = 0.42;
 /** The length of the highest bar, as a fraction of the lowest. */
 const HIGHEST_BAR_LENGTH = 0.76;
-const MAX_BAR_ASPECT_RATIO = 6.5;
+const MIN_BAR_ASPECT_RATIO = 2.6;
+const MAX_BAR_ASPECT_RATIO = 8;
+/** A bar may be this wide even if that makes it stubby. */
+const COMFORTABLE_BAR_WIDTH = 56;
 
 function getWeights(keys: readonly Key[]): number[] {
   return keys.map(key => (key.sample ? 1 : SILENT_KEY_WEIGHT));
@@ -39,23 +42,27 @@ function divideByOctave(keys: readonly Key[], rowCount: number): (readonly Key[]
   return bestRows;
 }
 
-/** Returns the fewest rows in which every bar is wide enough to strike. */
-function wrapKeys(keys: readonly Key[], width: number): (readonly Key[])[] {
-  const maxRowCount = keys.length > MAX_UNDIVIDED_KEY_COUNT ? MAX_ROW_COUNT : 1;
+/** Returns the fewest rows in which every bar is wide enough to strike, or the most that fit. */
+function wrapKeys(keys: readonly Key[], { width, height }: Rect): (readonly Key[])[] {
+  const maxRowCount =
+    keys.length > MAX_UNDIVIDED_KEY_COUNT ? Math.max(2, height / MIN_ROW_HEIGHT) : 1;
   let rows = [keys];
-  for (let rowCount = 2; rowCount <= maxRowCount; rowCount++) {
-    if (width / getWidestRowWeight(rows) < MIN_BAR_WIDTH) {
-      rows = divideByOctave(keys, rowCount);
-    }
+  for (
+    let rowCount = 2;
+    rowCount <= maxRowCount && width / getWidestRowWeight(rows) < MIN_BAR_WIDTH;
+    rowCount++
+  ) {
+    rows = divideByOctave(keys, rowCount);
   }
   return rows;
 }
 
 /** Lays bars out from low on the left to high on the right. The lowest row is nearest the player. */
 export function layOutBars(keys: readonly Key[], area: Rect): Stand[] {
-  const rows = wrapKeys(keys, area.width);
+  const rows = wrapKeys(keys, area);
   const rowAreas = splitIntoRows(area, rows.length).reverse();
-  const unitWidth = area.width / getWidestRowWeight(rows);
+  const maxUnitWidth = Math.max(COMFORTABLE_BAR_WIDTH, rowAreas[0].height / MIN_BAR_ASPECT_RATIO);
+  const unitWidth = Math.min(area.width / getWidestRowWeight(rows), maxUnitWidth);
   const rowGap = rows.length > 1 ? 8 : 2;
   const longestLength = Math.min(rowAreas[0].height - rowGap, unitWidth * MAX_BAR_ASPECT_RATIO);
 

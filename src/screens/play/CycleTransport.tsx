@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/PlayButton';
 import { TempoControl } from '../../components/TempoControl';
 import { spacing } from '../../components/theme';
+import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import type { TransportControls } from '../../context/useTransport';
 import { selectTempoDefault, settingsChanged } from '../../modules/settings/settingsSlice';
@@ -14,6 +15,7 @@ interface Props {
 
 export function CycleTransport({ transport, isRow }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const { isLarge } = useLayout();
   const tempo = useAppSelector(selectTempoDefault);
   return (
     <View style={[styles.transport, isRow && styles.row]}>
@@ -21,7 +23,7 @@ export function CycleTransport({ transport, isRow }: Props): ReactElement {
         subject="cycle"
         status={transport.status}
         onPress={transport.toggle}
-        size={isRow ? 68 : 60}
+        size={isLarge ? 76 : 60}
       />
       <TempoControl
         tempo={tempo}

@@ -10,12 +10,18 @@ import { InstrumentPicker } from './InstrumentPicker';
 
 /** An instrument to play, with a cycle to play it over. */
 export function FreePlay(): ReactElement {
-  const { isShort, isWide } = useLayout();
+  const { width, height, isShort, isWide } = useLayout();
   const hasColumns = isShort && isWide;
   return (
     <Screen title="Play">
       <View style={[styles.body, hasColumns && styles.columns]}>
-        <View style={hasColumns ? styles.instrumentColumn : styles.instrumentRow}>
+        <View
+          style={
+            hasColumns
+              ? styles.instrumentColumn
+              : [styles.instrumentRow, width > height && styles.wideInstrumentRow]
+          }
+        >
           <InstrumentPicker />
           <InstrumentPanel />
           {hasColumns && <FirstRunHint />}
@@ -37,6 +43,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, paddingHorizontal: spacing.lg },
   columns: { flexDirection: 'row', gap: spacing.md },
   instrumentRow: { flexGrow: 46, flexBasis: 0, minHeight: 224 },
+  wideInstrumentRow: { flexGrow: 56 },
   instrumentColumn: { flex: 1 },
   cycleRow: { flexGrow: 54, flexBasis: 0 },
   cycleColumn: { flexGrow: 0, flexBasis: '41%', minWidth: 300 },
