@@ -15,6 +15,7 @@ test.each(['a', 'ꦒ', '曲', '🎶', 'e\u0301'])('allows 60 of %s and not 61', 
 
 test.each([
   ['  Slow\n study ', [], 'Slow study'],
+  ['Slow\0', [], 'Slow'],
   ['Test', ['Test'], 'Test (2)'],
   ['Test', ['Test', 'Test (2)'], 'Test (3)'],
   ['Test (2)', ['Test', 'Test (2)'], 'Test (3)'],

@@ -4,9 +4,12 @@ export const MAX_NAME_LENGTH = 60;
 
 const COPY_NUMBER_PATTERN = / \((\d{1,3})\)$/;
 
-/** Composes accents, trims, and turns line breaks and runs of spaces into one space. */
+/** Composes accents, trims, and turns each run of spaces and control characters into one space. */
 function normalizeName(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** Counts code points, so that a character outside the Basic Multilingual Plane counts once. */

@@ -41,7 +41,7 @@ export interface CompositionSummary extends Pick<
 const idSchema = z.string().min(1);
 const tuningSchema = z.enum(TUNINGS);
 const tempoSchema = z.int().min(MIN_TEMPO).max(MAX_TEMPO);
-const dateSchema = z.iso.datetime();
+const dateSchema = z.iso.datetime({ offset: true });
 
 function hasOrderedMarkers({ beats, markers }: Cycle): boolean {
   return markers.every(
