@@ -21,7 +21,7 @@ export function Playhead({ layout, gonganIndex, position, color }: Props): React
     }
     const index = Math.floor(beats * layout.cellsPerBeat) - gonganIndex * layout.cellCount;
     return index >= 0 && index < layout.cellCount ? index : null;
-  }, [position, layout, gonganIndex]);
+  });
 
   const animatedStyle = useAnimatedStyle(() => {
     const index = cellIndex.get();
@@ -30,7 +30,7 @@ export function Playhead({ layout, gonganIndex, position, color }: Props): React
       opacity: index === null ? 0 : 1,
       transform: [{ translateX: left }, { translateY: top }],
     };
-  }, [cellIndex, layout]);
+  });
 
   const appearance = {
     width: layout.cellWidth,

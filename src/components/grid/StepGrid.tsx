@@ -18,7 +18,7 @@ import { StepCell, type NoteState } from './StepCell';
 const LONG_PRESS_MS = 450;
 const MAX_TAP_DISTANCE = 10;
 const RING_OFFSET = 3;
-const PLAYHEAD_COLOR = 'rgba(255, 228, 168, 0.36)';
+const PLAYHEAD_COLOR = 'rgba(255, 228, 168, 0.3)';
 
 interface Point {
   readonly x: number;

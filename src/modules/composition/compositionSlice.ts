@@ -71,7 +71,8 @@ function applyEdit(state: CompositionState, edit: Edit): CompositionState {
   const entry = { compositionSnapshot: state.current, label: edit.label };
   return {
     ...state,
-    current: edit.composition,
+    // Immer skips a frozen object. It would otherwise visit every new step, up to 24,576 of them.
+    current: Object.freeze(edit.composition),
     undoEntries:
       edit.gestureId === state.gestureId
         ? state.undoEntries

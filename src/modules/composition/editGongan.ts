@@ -8,7 +8,7 @@ export function getMaxGonganCount(cycle: Cycle): number {
   return Math.floor(MAX_COMPOSITION_BEAT_COUNT / cycle.beats);
 }
 
-export function getGonganSteps(track: Track, cycle: Cycle, gonganIndex: number): Step[] {
+function getGonganSteps(track: Track, cycle: Cycle, gonganIndex: number): Step[] {
   const stepCount = cycle.beats * track.subdivision;
   return track.steps.slice(gonganIndex * stepCount, (gonganIndex + 1) * stepCount);
 }
@@ -25,14 +25,15 @@ function rebuildGongan(
   if (sourceIndices.length < 1 || sourceIndices.length > getMaxGonganCount(cycle)) {
     return composition;
   }
-  const rebuildTrack = (track: Track): Track => ({
-    ...track,
-    steps: sourceIndices.flatMap(index =>
+  const rebuildTrack = (track: Track): Track => {
+    const runs = sourceIndices.map(index =>
       index === null
         ? createRests(cycle.beats * track.subdivision)
         : getGonganSteps(track, cycle, index),
-    ),
-  });
+    );
+    // `concat` copies in bulk, several times as fast as `flat` in an interpreter.
+    return { ...track, steps: ([] as Step[]).concat(...runs) };
+  };
   return {
     ...composition,
     gonganCount: sourceIndices.length,

@@ -21,8 +21,7 @@ jest.mock('../../components/grid/StepSymbol', () => ({
 const Tab = createBottomTabNavigator();
 const FRAME_MS = 17;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 async function renderCompose(
   composition = createPiece([createNotatedTrack(), createNotatedTrack('gambang')]),

@@ -20,13 +20,13 @@ import { replaceAllSilentNotes } from '../../modules/editor/trackThunks';
 import { TUNING_NAMES } from '../../modules/instruments/tuning';
 import { selectTuning } from '../../modules/settings/settingsSlice';
 import { formatCount } from '../../utils/text';
-import { getGridWidth, getScreenMargin } from './composeLayout';
+import { getGridWidth, getScreenMargin, isTabletLayout } from './composeLayout';
 import type { OpenSheet } from './composeSheet';
 import { CompositionSummary } from './CompositionSummary';
 import { GonganBar } from './GonganBar';
 
 const MINI_WHEEL_SIZE = 46;
-const LARGE_WHEEL_SIZE = 148;
+const MAX_WHEEL_SIZE = 148;
 
 interface Props {
   position: PlaybackPosition;
@@ -53,14 +53,19 @@ export function CompositionHeader({ position, onOpenSheet }: Props): ReactElemen
   const gonganIndex = useAppSelector(selectGonganIndex);
   const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
 
+  const isTablet = isTabletLayout(pane);
   const gonganBar = hasTracks && <GonganBar position={position} onOpenSheet={onOpenSheet} />;
   return (
     <View style={[styles.header, { paddingHorizontal: getScreenMargin(pane) }]}>
-      <View style={[styles.row, pane.isLarge && styles.largeRow]}>
+      <View style={[styles.row, isTablet && styles.largeRow]}>
         <Touchable label="Change cycle" onPress={() => onOpenSheet({ kind: 'cycle' })}>
-          {pane.isLarge ? (
+          {isTablet ? (
             <View aria-hidden>
-              <CycleWheel cycle={soundingCycle} size={LARGE_WHEEL_SIZE} position={position} />
+              <CycleWheel
+                cycle={soundingCycle}
+                size={Math.min(MAX_WHEEL_SIZE, pane.width / 4.5)}
+                position={position}
+              />
             </View>
           ) : (
             <MiniWheel cycle={soundingCycle} size={MINI_WHEEL_SIZE} position={position} />
@@ -68,10 +73,10 @@ export function CompositionHeader({ position, onOpenSheet }: Props): ReactElemen
         </Touchable>
         <View style={styles.details}>
           <CompositionSummary onOpenSheet={onOpenSheet} />
-          {pane.isLarge && gonganBar}
+          {isTablet && gonganBar}
         </View>
       </View>
-      {!pane.isLarge && gonganBar}
+      {!isTablet && gonganBar}
       <SilentNoteNotice />
       {hasTracks && (
         <StrokeRuler
@@ -88,6 +93,6 @@ export function CompositionHeader({ position, onOpenSheet }: Props): ReactElemen
 const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingBottom: spacing.sm - 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md - 2 },
-  largeRow: { gap: spacing.xl, paddingBottom: spacing.xs },
+  largeRow: { gap: spacing.lg, paddingBottom: spacing.xs },
   details: { flex: 1, gap: spacing.sm },
 });

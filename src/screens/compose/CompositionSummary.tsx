@@ -16,6 +16,13 @@ import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import { isNarrowLayout } from './composeLayout';
 import type { OpenSheet } from './composeSheet';
 
+const DETAIL_PROPS = {
+  variant: 'caption',
+  color: colors.secondaryText,
+  numberOfLines: 1,
+  maxFontSizeMultiplier: CONTROL_FONT_SCALE,
+} as const;
+
 /** The composition's name and form, with Save, Export and the menu. */
 export function CompositionSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
   const pane = useLayout();
@@ -23,12 +30,13 @@ export function CompositionSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }):
   const name = useAppSelector(state => selectComposition(state).name);
   const shape = useAppSelector(selectCycleShape);
   const isEdited = useAppSelector(selectIsEdited);
-  const details = `${shape.name} · ${shape.beats} beats${isEdited ? ' · Edited' : ''}`;
+  const isNarrow = isNarrowLayout(pane);
+  const cycleText = isNarrow ? shape.name : `${shape.name} · ${shape.beats} beats`;
 
   return (
     <View style={styles.summary}>
       <Touchable
-        label={`${name}, ${details}`}
+        label={`${name}, ${cycleText}${isEdited ? ' · Edited' : ''}`}
         accessibilityHint="Changes the cycle"
         onPress={() => onOpenSheet({ kind: 'cycle' })}
         style={styles.texts}
@@ -36,16 +44,16 @@ export function CompositionSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }):
         <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
           {name}
         </Text>
-        <Text
-          variant="caption"
-          color={colors.secondaryText}
-          numberOfLines={2}
-          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
-        >
-          {details}
-        </Text>
+        <View style={styles.details}>
+          <Text {...DETAIL_PROPS} style={styles.cycle}>
+            {cycleText}
+          </Text>
+          <Text {...DETAIL_PROPS} style={styles.edited}>
+            {isEdited && '\u00A0· Edited'}
+          </Text>
+        </View>
       </Touchable>
-      {isNarrowLayout(pane) ? (
+      {isNarrow ? (
         <IconButton isFilled icon={Save} label="Save" onPress={() => saveOpenComposition()} />
       ) : (
         <Button
@@ -75,6 +83,9 @@ export function CompositionSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }):
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 2 },
   texts: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  details: { flexDirection: 'row' },
+  cycle: { flexShrink: 1 },
+  edited: { flexShrink: 0 },
   save: { paddingHorizontal: spacing.md + 1 },
   // The icon is narrow, so its touch target overlaps the screen's margin.
   menu: { width: 36, marginLeft: -6, marginRight: -spacing.sm },

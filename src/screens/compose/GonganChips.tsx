@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../components/theme';
@@ -21,9 +21,11 @@ export function GonganChips({
   onPress,
 }: Props): ReactElement {
   const list = useRef<FlatList<number>>(null);
+  const [width, setWidth] = useState(0);
   useEffect(() => {
-    list.current?.scrollToIndex({ index: shownIndex, viewPosition: 0.5, animated: false });
-  }, [shownIndex]);
+    const offset = Math.max(0, (shownIndex + 0.5) * ITEM_WIDTH - width / 2);
+    list.current?.scrollToOffset({ offset, animated: false });
+  }, [shownIndex, width]);
 
   return (
     <FlatList
@@ -35,6 +37,7 @@ export function GonganChips({
       data={createRange(gonganCount)}
       keyExtractor={String}
       windowSize={5}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       getItemLayout={(_, index) => ({ index, offset: index * ITEM_WIDTH, length: ITEM_WIDTH })}
       renderItem={({ index }) => (
         <View style={styles.item}>

@@ -70,6 +70,7 @@ export function Toolbar({ transport, isInHeader }: Props): ReactElement {
           aria-checked={isBaseMuted}
           color={isBaseMuted ? colors.danger : undefined}
           onPress={() => dispatch(toggleBaseMuted())}
+          style={!isNarrow && styles.wideTool}
         />
         <ToolButton
           icon={Dices}
@@ -109,5 +110,6 @@ const styles = StyleSheet.create({
   },
   inHeader: { width: 400 },
   narrow: { gap: spacing.xs, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
+  wideTool: { flexGrow: 1.25 },
   tools: { flex: 1, flexDirection: 'row', maxWidth: 300 },
 });

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     paddingLeft: 2,
   },
   name: { flexShrink: 1, fontFamily: fonts.bold, lineHeight: 16 },
-  slider: { width: 70, marginRight: 2 },
-  narrowSlider: { width: 56 },
+  slider: { width: 62, marginRight: 2 },
+  narrowSlider: { width: 52 },
   wideSlider: { width: 140, marginRight: spacing.sm },
 });

@@ -4,6 +4,7 @@ import type { Layout } from '../../context/LayoutProvider';
 import type { Subdivision } from '../../modules/composition/track';
 
 const NARROW_MAX_WIDTH = 385;
+const TALL_MIN_HEIGHT = 1000;
 
 // The track list scrolls by these figures without measuring its cards.
 export const CARD_BORDER_WIDTH = 1;
@@ -14,6 +15,11 @@ export const CARD_HEADER_HEIGHT = CARD_BORDER_WIDTH + MIN_TOUCH_SIZE;
 
 export function isNarrowLayout(pane: Layout): boolean {
   return pane.width <= NARROW_MAX_WIDTH;
+}
+
+/** Whether the pane is a tablet's. Upright and beside the sidebar, it is tall but not wide. */
+export function isTabletLayout(pane: Layout): boolean {
+  return pane.isLarge || pane.height >= TALL_MIN_HEIGHT;
 }
 
 export function getScreenMargin(pane: Layout): number {
@@ -30,7 +36,7 @@ export function getTrackGridLayout(
   subdivision: Subdivision,
   isSelected: boolean,
 ): GridLayout {
-  const idleSize = pane.isLarge ? 'large' : 'compact';
+  const idleSize = isTabletLayout(pane) ? 'large' : 'compact';
   const size = isSelected ? 'editing' : idleSize;
   return getGridLayout({ width: getGridWidth(pane), beatCount, subdivision, size });
 }
