@@ -29,9 +29,11 @@ export function getMetrics(
   gatraGap = stepWidth * GATRA_GAP,
 ): Metrics {
   const fontSize = Math.min(stepWidth * 0.86, MAX_FONT_SIZE);
-  const noteY = fontSize * (subdivision === 1 ? 1.7 : 2.2);
+  const hasBeams = subdivision > 1;
+  const noteY = fontSize * (hasBeams ? 2.2 : 1.7);
+  const height = noteY + fontSize * (hasBeams ? 1.4 : 1.1);
   const inset = stepWidth * LINE_INSET;
-  return { stepWidth, gatraGap, inset, fontSize, noteY, height: noteY + fontSize * 1.1 };
+  return { stepWidth, gatraGap, inset, fontSize, noteY, height };
 }
 
 /** Returns the most gatra per line, up to `maxGatraCount`, that stay legible in `width`. */
