@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -62,13 +62,19 @@ export function StepGrid(props: Props): ReactElement {
   const { track, layout, gonganIndex, selectedStepIndex, onStepPress, onStepClear } = props;
   const firstIndex = gonganIndex * layout.cellCount;
   const selectedCellIndex = selectedStepIndex === null ? null : selectedStepIndex - firstIndex;
+
+  // The cells' callbacks read this ref, so that turning the gongan renders only the cells that differ.
+  const firstIndexRef = useRef(firstIndex);
+  useLayoutEffect(() => {
+    firstIndexRef.current = firstIndex;
+  }, [firstIndex]);
   const pressCell = useCallback(
-    (cellIndex: number) => onStepPress(firstIndex + cellIndex),
-    [onStepPress, firstIndex],
+    (cellIndex: number) => onStepPress(firstIndexRef.current + cellIndex),
+    [onStepPress],
   );
   const clearCell = useCallback(
-    (cellIndex: number) => onStepClear(firstIndex + cellIndex),
-    [onStepClear, firstIndex],
+    (cellIndex: number) => onStepClear(firstIndexRef.current + cellIndex),
+    [onStepClear],
   );
 
   const createHandler = (action: (cellIndex: number) => void) => (point: Point) => {

@@ -7,6 +7,7 @@ import { StepGrid } from '../../components/grid/StepGrid';
 import { StepSymbol } from '../../components/grid/StepSymbol';
 import { compositionOpened } from '../../modules/composition/compositionSlice';
 import { customShapesChanged } from '../../modules/cycle/cycleShapesSlice';
+import { selectTracks } from '../../modules/editor/editorSelectors';
 import { getSample } from '../../modules/instruments/samples';
 import { ComposeScreen } from './ComposeScreen';
 
@@ -20,6 +21,9 @@ jest.mock('../../components/grid/StepSymbol', () => ({
 
 const Tab = createBottomTabNavigator();
 const FRAME_MS = 17;
+const TWO_GONGAN = createPiece([
+  createNotatedTrack('saron', `${KEBO_GIRO_GONGAN} 1111 1111 1111 1111`),
+]);
 
 jest.useFakeTimers();
 
@@ -104,6 +108,17 @@ test('a key sounds its note in the chosen octave', async () => {
   ]);
 });
 
+test('a step of a later gongan is edited in that gongan', async () => {
+  const { store } = await renderCompose(TWO_GONGAN);
+  await pressControl('Gongan 2');
+
+  await runStepAction('Saron step 2, 1', 'longpress');
+
+  expect(selectTracks(store.getState())[0].steps).toEqual(
+    TWO_GONGAN.tracks[0].steps.with(17, null),
+  );
+});
+
 test('a screen reader can clear a step', async () => {
   await renderCompose();
 
@@ -113,10 +128,6 @@ test('a screen reader can clear a step', async () => {
 });
 
 describe('during playback', () => {
-  const TWO_GONGAN = createPiece([
-    createNotatedTrack('saron', `${KEBO_GIRO_GONGAN} 1111 1111 1111 1111`),
-  ]);
-
   test('an edit reaches the engine without a restart', async () => {
     const { audioEngine } = await renderCompose();
     await pressControl('Play composition');

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { ExportSheet } from '../../components/export/ExportSheet';
-import { useAppDispatch } from '../../context/store';
+import { PracticeSheet } from '../../components/practice/PracticeSheet';
+import { useAppDispatch, useAppSelector } from '../../context/store';
 import type { TransportControls } from '../../context/useTransport';
+import { selectComposition } from '../../modules/composition/compositionSlice';
+import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import { addInstrumentTrack } from '../../modules/editor/trackThunks';
 import type { ComposeSheet } from './composeSheet';
 import { CompositionMenu } from './CompositionMenu';
@@ -14,6 +17,12 @@ interface Props {
   sheet: ComposeSheet;
   transport: TransportControls;
   onSheetChange: (sheet: ComposeSheet | null) => void;
+}
+
+function OpenCompositionPracticeSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const composition = useAppSelector(selectComposition);
+  const shape = useAppSelector(selectCycleShape);
+  return <PracticeSheet composition={composition} shape={shape} onClose={onClose} />;
 }
 
 /** Shows the open sheet. */
@@ -34,6 +43,8 @@ export function ComposeSheets({ sheet, transport, onSheetChange }: Props): React
       return <CycleSheet transport={transport} onClose={closeSheet} />;
     case 'export':
       return <ExportSheet onClose={closeSheet} />;
+    case 'practice':
+      return <OpenCompositionPracticeSheet onClose={closeSheet} />;
     case 'compositionMenu':
       return <CompositionMenu onClose={closeSheet} />;
     case 'gonganMenu':

@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Send from 'lucide-react-native/icons/send';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -36,6 +37,12 @@ export function TrackOptionsSheet({ track, name, onClose, onOpenSheet }: Props):
         onClose();
         void shareNotation(track);
       },
+    },
+    {
+      label: 'Practise',
+      description: 'Play one part yourself, with the others',
+      icon: GraduationCap,
+      onPress: () => onOpenSheet({ kind: 'practice' }),
     },
   ];
 

@@ -5,7 +5,7 @@ export type TrackSheetKind =
 
 /** The one sheet that is open over Compose. */
 export type ComposeSheet =
-  | { readonly kind: 'addTrack' | 'cycle' | 'compositionMenu' | 'export' }
+  | { readonly kind: 'addTrack' | 'cycle' | 'compositionMenu' | 'export' | 'practice' }
   | { readonly kind: 'gonganMenu'; readonly gonganIndex: number }
   | { readonly kind: TrackSheetKind; readonly trackId: string };
 
