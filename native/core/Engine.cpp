@@ -10,6 +10,8 @@ namespace {
 constexpr double kMaxExtrapolationSeconds = 0.1;
 /** Keeps the sequencer's beat arithmetic exact to well below one frame. */
 constexpr double kMaxTransportBeats = 1e7;
+/** Bounds the number of late events that one block can start. */
+constexpr double kMaxCatchUpBeats = 4;
 
 /** Unlike std::clamp, returns `minimum` for NaN. */
 double clampNumber(double value, double minimum, double maximum) {
@@ -122,7 +124,8 @@ void Engine::setTransportPosition(std::optional<TransportPosition> position) {
   if (position && schedule) {
     player_.followTransport(
         *schedule, {clampNumber(position->elapsedBeats, -kMaxTransportBeats, kMaxTransportBeats),
-                    clampNumber(position->tempo, kMinTempo, kMaxTempo)});
+                    clampNumber(position->tempo, kMinTempo, kMaxTempo),
+                    clampNumber(position->catchUpBeats, 0, kMaxCatchUpBeats)});
   } else if (player_.getTransport() == Player::Transport::kExternal) {
     player_.stopPlayback();
   }

@@ -1,5 +1,6 @@
 #include "Player.h"
 
+#include <algorithm>
 #include <cmath>
 
 namespace laras {
@@ -8,7 +9,7 @@ namespace {
 /** An external position this close to the expected one is jitter, not a jump. */
 constexpr double kJitterToleranceBeats = 1.0 / 16;
 /** After a jump, an event this far behind still sounds, because hosts land slightly late. */
-constexpr double kJumpCatchUpSeconds = 0.005;
+constexpr double kMinCatchUpSeconds = 0.005;
 
 }  // namespace
 
@@ -39,7 +40,9 @@ void Player::followTransport(const Schedule& schedule, TransportPosition positio
     transport_ = Transport::kExternal;
   }
   if (isStarting || isJump(position)) {
-    sequencer_.seekTo(schedule, position.elapsedBeats - kJumpCatchUpSeconds * position.tempo / 60);
+    const double catchUpBeats =
+        std::max(position.catchUpBeats, kMinCatchUpSeconds * position.tempo / 60);
+    sequencer_.seekTo(schedule, position.elapsedBeats - catchUpBeats);
   }
   setTime(position.elapsedBeats, position.tempo);
 }

@@ -14,6 +14,8 @@ struct TransportPosition {
   double elapsedBeats = 0;
   /** Beats per minute, in place of the schedule's tempo. */
   double tempo = 120;
+  /** On a start or jump, events up to this many beats behind still sound, at once. */
+  double catchUpBeats = 0;
 };
 
 /**

@@ -44,6 +44,13 @@ TEST_F(ExternalTransportTest, StartsToTheFrameInsideABlockAtAnyRateAndBlockSize)
   }
 }
 
+TEST_F(ExternalTransportTest, CatchesUpOnTheFirstNoteAfterALateStart) {
+  engine.setTransportPosition({{.elapsedBeats = 0.25, .catchUpBeats = 0.3}});
+  renderBeats(1);
+
+  EXPECT_EQ(findImpulseBeats(), (Beats{0, 0.75}));
+}
+
 TEST_F(ExternalTransportTest, FollowsATempoChange) {
   playHost(0, 1.5, 120);
   playHost(1.5, 3.5, 60);
