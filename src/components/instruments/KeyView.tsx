@@ -22,7 +22,7 @@ const GLOW_FADE = {
   easing: Easing.out(Easing.quad),
   reduceMotion: ReduceMotion.Never,
 };
-const MIN_CUE_OPACITY = 0.45;
+const MIN_CUE_OPACITY = 0.55;
 const ACTIONS = [{ name: 'activate' }];
 
 interface CueProps {

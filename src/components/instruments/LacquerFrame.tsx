@@ -5,36 +5,31 @@ import { createRange } from '../../utils/arrays';
 import { colors, radii } from '../theme';
 import type { GetFill } from './Materials';
 
-/** A carved vine: one leaf above the stem and one below, 24 wide and about 8 tall. */
-const VINE_PATH =
-  'M0 0C2-4.5 8-5 11-2.5C7.5-2.5 5 0 0 0ZM12 0C14 4.5 20 5 23 2.5C19.5 2.5 17 0 12 0Z';
 const VINE_LENGTH = 24;
 const ROSETTE_PATH = 'M0-4.5L2-2L4.5 0L2 2L0 4.5L-2 2L-4.5 0L-2-2Z';
 const PETAL_PATH = 'M0-17C18-34 20-56 0-78C-20-56-18-34 0-17Z';
 const MIN_MEDALLION_RADIUS = 17;
 
-/** Two vines that grow outwards from a rosette at the origin. */
-function Carving({ halfLength }: { halfLength: number }): ReactElement {
-  const leafOffsets = createRange(Math.floor(halfLength / VINE_LENGTH)).map(
-    index => 8 + index * VINE_LENGTH,
+/** Returns one leaf above the stem and one below, growing from `x` in `direction`. */
+function traceLeaves(x: number, direction: number): string {
+  return [-1, 1]
+    .map((side, index) => {
+      const point = (dx: number, dy: number): string => `${dx * direction} ${dy * side}`;
+      return (
+        `M${(x + (index * VINE_LENGTH) / 2) * direction} 0` +
+        `c${point(2, 4.5)} ${point(8, 5)} ${point(11, 2.5)}` +
+        `c${point(-3.5, 0)} ${point(-6, -2.5)} ${point(-11, -2.5)}Z`
+      );
+    })
+    .join('');
+}
+
+/** Returns two vines that grow outwards from a rosette at the origin. */
+function traceCarving(halfLength: number): string {
+  const leaves = createRange(Math.floor(halfLength / VINE_LENGTH)).flatMap(index =>
+    [1, -1].map(direction => traceLeaves(8 + index * VINE_LENGTH, direction)),
   );
-  return (
-    <G fill={colors.trim}>
-      <Path d={ROSETTE_PATH} fillOpacity={0.9} />
-      {[1, -1].map(direction => (
-        <G key={direction} transform={`scale(${direction} 1)`}>
-          {leafOffsets.map(offset => (
-            <Path
-              key={offset}
-              d={VINE_PATH}
-              transform={`translate(${offset} 0)`}
-              fillOpacity={0.7 - (0.4 * offset) / halfLength}
-            />
-          ))}
-        </G>
-      ))}
-    </G>
-  );
+  return ROSETTE_PATH + leaves.join('');
 }
 
 /** An eight-petalled flower at the origin, 100 in radius. */
@@ -88,9 +83,13 @@ export function LacquerFrame(props: { layout: KeyLayout; getFill: GetFill }): Re
         strokeOpacity={0.65}
       />
       {[carvingInset, height - carvingInset].map(y => (
-        <G key={y} transform={`translate(${width / 2} ${y}) scale(${scale})`}>
-          <Carving halfLength={(width / 2 - frameHeight) / scale} />
-        </G>
+        <Path
+          key={y}
+          d={traceCarving((width / 2 - frameHeight) / scale)}
+          transform={`translate(${width / 2} ${y}) scale(${scale})`}
+          fill={colors.trim}
+          fillOpacity={0.6}
+        />
       ))}
       {medallionRadius >= MIN_MEDALLION_RADIUS &&
         [medallionInset, width - medallionInset].map(x => (

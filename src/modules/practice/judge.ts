@@ -72,3 +72,8 @@ export function judgeGongan(
 export function countOutcome({ notes }: GonganResult, outcome: Outcome): number {
   return notes.filter(note => note.outcome === outcome).length;
 }
+
+export function describeScore(result: GonganResult): string {
+  const noteCount = result.notes.length;
+  return noteCount > 0 ? `${countOutcome(result, 'hit')} of ${noteCount} hit` : 'your part rests';
+}

@@ -10,6 +10,7 @@ import { colors, radii, spacing } from '../../components/theme';
 import { usePlaybackStep, type PlaybackPosition } from '../../context/usePlaybackPosition';
 import { GATRA_BEAT_COUNT } from '../../modules/arrangement/gatra';
 import type { Subdivision } from '../../modules/composition/track';
+import { describeScore, type GonganResult } from '../../modules/practice/judge';
 import type { Lesson } from '../../modules/practice/lesson';
 import { getGonganIndex, type PracticeSession } from '../../modules/practice/session';
 import { getNotationLines } from './notationLines';
@@ -90,7 +91,10 @@ function MovingNotes(props: Props & { metrics: Metrics; width: number }): ReactE
 }
 
 /** The part's notation, moving past a fixed cursor in time with the music. */
-export const NotationStrip = memo(function NotationStripView(props: Props) {
+export const NotationStrip = memo(function NotationStripView({
+  result,
+  ...props
+}: Props & { result: GonganResult | null }) {
   const { subdivision } = props.lesson.track;
   const metrics = useMemo(
     () => getMetrics(STEP_WIDTHS[subdivision], subdivision, 0),
@@ -98,7 +102,14 @@ export const NotationStrip = memo(function NotationStripView(props: Props) {
   );
   return (
     <View style={styles.strip}>
-      <SectionLabel {...props} />
+      <View style={styles.header}>
+        <SectionLabel {...props} />
+        {result && (
+          <Text variant="overline" color={colors.teal} maxFontSizeMultiplier={1.2}>
+            {describeScore(result)}
+          </Text>
+        )}
+      </View>
       <View style={{ height: metrics.height }}>
         <MeasuredArea>
           {({ width }) => <MovingNotes {...props} metrics={metrics} width={width} />}
@@ -114,7 +125,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  label: { paddingHorizontal: spacing.md },
+  header: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
+  label: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
   cursor: {
     position: 'absolute',

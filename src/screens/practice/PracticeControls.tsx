@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { PlayButton } from '../../components/PlayButton';
@@ -23,9 +23,10 @@ const SPEED_OPTIONS = [0.5, 0.75, 1].map(value => ({ value, label: `${value * 10
 interface Props {
   session: PracticeSession;
   transport: TransportControls;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function PracticeControls({ session, transport }: Props): ReactElement {
+export function PracticeControls({ session, transport, style }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { gonganCount } = session.composition;
 
@@ -41,7 +42,7 @@ export function PracticeControls({ session, transport }: Props): ReactElement {
   );
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <SegmentedControl
         label="Stage"
         options={STAGE_OPTIONS}
@@ -82,7 +83,7 @@ export function PracticeControls({ session, transport }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { justifyContent: 'center', gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
   speed: { flex: 1 },
   chips: {

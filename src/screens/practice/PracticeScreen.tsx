@@ -17,44 +17,55 @@ import { ResultCard } from './ResultCard';
 import { SessionTitle } from './SessionTitle';
 import { usePractice } from './usePractice';
 
+const TITLE_ON_TOP_MIN_HEIGHT = 640;
+
 export function PracticeScreen({ session }: { session: PracticeSession }): ReactElement {
   const dispatch = useAppDispatch();
-  const { isShort, isWide, isLarge } = useLayout();
-  const { lesson, transport, timeline, cue, recordStrike, lastResult } = usePractice(session);
+  const { width, height, isShort, isWide, isLarge } = useLayout();
+  const { lesson, transport, timeline, cue, recordStrike, result } = usePractice(session);
   const closePractice = (): void => {
     dispatch(practiceClosed());
   };
   useBackButton(closePractice, useIsFocused());
 
   const hasColumns = isShort && isWide;
+  const hasCardRow = isLarge && width > height * 0.8;
+  // The instrument's height is fixed, so that a result never moves the keys.
+  const instrumentHeight = Math.min(height * (isLarge ? 0.43 : 0.26), width * 0.66);
+  const isTitleInPanel = height < TITLE_ON_TOP_MIN_HEIGHT;
   return (
     <Screen title={<BackButton destination="Play" onPress={closePractice} />}>
       <View style={[styles.body, hasColumns && styles.row]}>
-        <View style={styles.stage}>
-          <SessionTitle session={session} />
-          <NotationStrip session={session} lesson={lesson} timeline={timeline} />
-          <MeasuredArea>
-            {size => (
-              <InstrumentView
-                instrument={lesson.track.instrument}
-                articulation={lesson.track.articulation}
-                cue={cue}
-                onStrike={recordStrike}
-                {...size}
-              />
-            )}
-          </MeasuredArea>
+        <View style={[styles.stage, hasColumns && styles.stageColumn]}>
+          {!isTitleInPanel && <SessionTitle session={session} />}
+          <NotationStrip session={session} lesson={lesson} timeline={timeline} result={result} />
+          <View style={hasColumns ? styles.fill : { height: instrumentHeight }}>
+            <MeasuredArea>
+              {size => (
+                <InstrumentView
+                  instrument={lesson.track.instrument}
+                  articulation={lesson.track.articulation}
+                  cue={cue}
+                  onStrike={recordStrike}
+                  {...size}
+                />
+              )}
+            </MeasuredArea>
+          </View>
         </View>
         <ScrollView
           alwaysBounceVertical={false}
-          style={hasColumns ? styles.panelColumn : styles.panelRow}
-          contentContainerStyle={[styles.panel, isLarge && styles.largePanel]}
+          style={hasColumns && styles.panelColumn}
+          contentContainerStyle={styles.panel}
         >
-          <View style={isLarge && styles.half}>
-            <PracticeControls session={session} transport={transport} />
-          </View>
-          <View style={isLarge ? styles.half : styles.result}>
-            <ResultCard stage={session.stage} result={lastResult} />
+          {isTitleInPanel && <SessionTitle session={session} />}
+          <View style={[styles.cards, hasCardRow && styles.row]}>
+            <PracticeControls
+              session={session}
+              transport={transport}
+              style={hasCardRow && styles.fill}
+            />
+            <ResultCard stage={session.stage} result={result} style={hasCardRow && styles.fill} />
           </View>
         </ScrollView>
       </View>
@@ -63,13 +74,12 @@ export function PracticeScreen({ session }: { session: PracticeSession }): React
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  body: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row' },
-  stage: { flex: 1, gap: spacing.sm },
-  panelRow: { flexGrow: 0, flexBasis: '42%', maxHeight: 320 },
+  fill: { flexGrow: 1, flexBasis: 0 },
+  stage: { gap: spacing.sm },
+  stageColumn: { flex: 1, paddingBottom: spacing.sm },
   panelColumn: { flexGrow: 0, flexBasis: '38%', minWidth: 290 },
-  panel: { flexGrow: 1, gap: spacing.sm },
-  largePanel: { flexDirection: 'row' },
-  half: { flex: 1 },
-  result: { flexGrow: 1, minHeight: 122 },
+  panel: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.sm },
+  cards: { flexGrow: 1, gap: spacing.sm },
 });

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
-import { countOutcome, type Outcome } from '../../modules/practice/judge';
+import { countOutcome, describeScore, type Outcome } from '../../modules/practice/judge';
 import type { Stage } from '../../modules/practice/session';
 import { formatCount } from '../../utils/text';
 import { JudgedNoteCell, OUTCOME_LOOKS } from './JudgedNoteCell';
@@ -38,12 +38,10 @@ function describeFaults(result: LastResult): string {
 
 function Result({ result }: { result: LastResult }): ReactElement {
   const { notes, gonganIndex } = result;
-  const score =
-    notes.length > 0 ? `${countOutcome(result, 'hit')} of ${notes.length} hit` : 'your part rests';
   return (
     <>
       <View aria-live="polite">
-        <Text variant="heading">{`Gongan ${gonganIndex + 1}: ${score}`}</Text>
+        <Text variant="heading">{`Gongan ${gonganIndex + 1}: ${describeScore(result)}`}</Text>
         <Text variant="detail" color={colors.secondaryText}>
           {describeFaults(result)}
         </Text>
@@ -60,14 +58,15 @@ function Result({ result }: { result: LastResult }): ReactElement {
 interface Props {
   stage: Stage;
   result: LastResult | null;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** How the last gongan went, or what to do in this stage. */
-export const ResultCard = memo(function ResultCardView({ stage, result }: Props) {
+export const ResultCard = memo(function ResultCardView({ stage, result, style }: Props) {
   const { title, text } = STAGE_GUIDES[stage];
   return (
-    <Card style={styles.card}>
-      {result && stage !== 'listen' ? (
+    <Card style={[styles.card, style]}>
+      {result ? (
         <Result result={result} />
       ) : (
         <View>

@@ -26,8 +26,8 @@ interface Practice {
   readonly timeline: PlaybackPosition;
   readonly cue: DerivedValue<KeyCue>;
   readonly recordStrike: (key: Key, clock: PlaybackClock) => void;
-  /** null until a gongan has been played through. */
-  readonly lastResult: LastResult | null;
+  /** The last gongan. null while listening, and until one has been played through. */
+  readonly result: LastResult | null;
 }
 
 /** Plays a session, and judges the player's strikes as each gongan ends. */
@@ -87,5 +87,6 @@ export function usePractice(session: PracticeSession): Practice {
     },
   );
 
-  return { lesson, transport, timeline, cue, recordStrike, lastResult };
+  const result = session.stage === 'listen' ? null : lastResult;
+  return { lesson, transport, timeline, cue, recordStrike, result };
 }

@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+import type { Composition } from '../../../src/modules/composition/composition';
+import { pressButton } from '../fixtures';
+import type { LibraryContents } from '../../storedLibrary';
+import { chooseCompositionAction, openInCompose } from './compose';
+import { openPiece } from './piece';
+
+export async function practisePiece(page: Page, pieceName: string, partName: string) {
+  await openPiece(page, pieceName);
+  await pressButton(page, 'Practise');
+  await pressButton(page, `Practise ${partName}`);
+}
+
+export async function practiseComposition(
+  page: Page,
+  composition: Composition,
+  partName: string,
+  contents?: LibraryContents,
+) {
+  await openInCompose(page, composition, contents);
+  await chooseCompositionAction(page, 'Practise');
+  await pressButton(page, `Practise ${partName}`);
+}
+
+/** Resolves within one frame of the end of the lead-in, which a locator's polling cannot do. */
+export async function waitForFirstBeat(page: Page) {
+  await page.waitForFunction(() => /Gongan \d+ of \d+/.test(document.body.textContent));
+}
