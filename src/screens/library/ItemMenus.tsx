@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -29,6 +30,12 @@ export function CompositionMenu({
       onClose={onClose}
       items={[
         { label: 'Open in Compose', icon: FolderOpen, onPress: () => commands.open(item) },
+        {
+          label: 'Practise',
+          description: 'Play one part yourself, with the ensemble',
+          icon: GraduationCap,
+          onPress: () => commands.practise(item),
+        },
         { label: 'Rename', icon: Pencil, onPress: () => commands.rename(item) },
         { label: 'Duplicate', icon: Copy, onPress: () => commands.duplicate(item) },
         {

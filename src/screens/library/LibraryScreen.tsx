@@ -1,10 +1,11 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { PracticeSheet } from '../../components/practice/PracticeSheet';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../context/store';
 import type { CycleShape } from '../../modules/cycle/cycleShape';
 import { selectCustomShapes } from '../../modules/cycle/cycleShapesSlice';
 import { selectSummaries } from '../../modules/library/librarySlice';
-import type { CompositionSummary } from '../../modules/library/schemas';
+import type { CompositionSummary, CompositionWithShape } from '../../modules/library/schemas';
 import { AboutSheet } from './AboutSheet';
 import { CompositionMenu, ShapeMenu } from './ItemMenus';
 import { LibraryList } from './LibraryList';
@@ -25,8 +26,9 @@ export function LibraryScreen(): ReactElement {
   const [preview, setPreview] = useState<PreviewSource | null>(null);
   const [menuSummary, setMenuSummary] = useState<CompositionSummary | null>(null);
   const [menuShape, setMenuShape] = useState<CycleShape | null>(null);
+  const [practiceRecord, setPracticeRecord] = useState<CompositionWithShape | null>(null);
   const [isAboutOpen, setIsAboutOpen] = useState(false);
-  const compositionCommands = useCompositionCommands(setPreview);
+  const compositionCommands = useCompositionCommands(setPreview, setPracticeRecord);
   const shapeCommands = useShapeCommands(setPreview);
 
   const cardActions = useMemo(() => {
@@ -53,6 +55,13 @@ export function LibraryScreen(): ReactElement {
       )}
       {menuShape && (
         <ShapeMenu item={menuShape} commands={shapeCommands} onClose={() => setMenuShape(null)} />
+      )}
+      {practiceRecord && (
+        <PracticeSheet
+          composition={practiceRecord.composition}
+          shape={practiceRecord.cycleShape}
+          onClose={() => setPracticeRecord(null)}
+        />
       )}
       {isAboutOpen && <AboutSheet onClose={() => setIsAboutOpen(false)} />}
     </Screen>

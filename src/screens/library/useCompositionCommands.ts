@@ -20,13 +20,14 @@ import { createPreviewSource, type PreviewSource } from './Preview';
 type Command = (summary: CompositionSummary) => Promise<void>;
 
 export type CompositionCommands = Record<
-  'open' | 'startPreview' | 'rename' | 'duplicate' | 'share' | 'delete',
+  'open' | 'startPreview' | 'practise' | 'rename' | 'duplicate' | 'share' | 'delete',
   Command
 >;
 
 /** Returns what the user can do with a saved composition, each with its prompts and messages. */
 export function useCompositionCommands(
   setPreview: (source: PreviewSource | null) => void,
+  showPractice: (record: CompositionWithShape) => void,
 ): CompositionCommands {
   const { getState, dispatch } = useAppStore();
   const navigation = useNavigation();
@@ -76,6 +77,8 @@ export function useCompositionCommands(
           ),
         );
       }),
+
+      practise: createReadingCommand(showPractice),
 
       share: createReadingCommand(record =>
         shareComposition(record.composition, record.cycleShape),
@@ -131,5 +134,6 @@ export function useCompositionCommands(
     confirmReplace,
     shareComposition,
     setPreview,
+    showPractice,
   ]);
 }
