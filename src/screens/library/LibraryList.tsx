@@ -116,10 +116,12 @@ export const LibraryList = memo(function LibraryListView(props: Props) {
         );
       case 'noMatches':
         return (
-          <EmptyCard
-            title="Nothing found"
-            advice="No composition or shape has that name. Try fewer letters."
-          />
+          <View style={styles.section}>
+            <EmptyCard
+              title="Nothing found"
+              advice="No composition or shape has that name. Try fewer letters."
+            />
+          </View>
         );
     }
   }
@@ -145,5 +147,5 @@ const styles = StyleSheet.create({
   row: { paddingBottom: spacing.sm },
   columns: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },
-  section: { gap: spacing.sm, paddingTop: spacing.md },
+  section: { paddingTop: spacing.md },
 });
