@@ -18,6 +18,7 @@ interface Props<Value> {
   /** Also called when the selected option is pressed again. */
   onChange: (value: Value) => void;
   tone?: keyof typeof TONES;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +28,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   tone = 'neutral',
+  disabled,
   style,
 }: Props<Value>): ReactElement {
   const { backgroundColor, color } = TONES[tone];
@@ -40,6 +42,7 @@ export function SegmentedControl<Value>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
+            disabled={disabled}
             hitSlop={{ top: INSET, bottom: INSET }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor }]}
