@@ -45,10 +45,10 @@ TEST_F(ExternalTransportTest, StartsToTheFrameInsideABlockAtAnyRateAndBlockSize)
 }
 
 TEST_F(ExternalTransportTest, CatchesUpOnTheFirstNoteAfterALateStart) {
-  engine.setTransportPosition({{.elapsedBeats = 0.25, .catchUpBeats = 0.3}});
+  engine.setTransportPosition({{.elapsedBeats = 0.5, .catchUpBeats = 0.6}});
   renderBeats(1);
 
-  EXPECT_EQ(findImpulseBeats(), (Beats{0, 0.75}));
+  EXPECT_EQ(findImpulseBeats(), (Beats{0, 0.5}));
 }
 
 TEST_F(ExternalTransportTest, FollowsATempoChange) {
