@@ -42,17 +42,14 @@ interface ReadyProps {
 function ReadyActions({ ready, onDeliver }: ReadyProps): ReactElement {
   const { share } = useServices();
   const { destination, result } = ready.delivery;
+  const { warning } = ready.files;
   const message = DELIVERY_MESSAGES[destination][result];
   return (
     <>
-      {ready.files.warning !== null && <Notice text={ready.files.warning} />}
-      {result === 'failed' ? (
-        <Notice tone="error" text={message} />
-      ) : (
-        <Text role="status" aria-live="polite" variant="control" style={styles.status}>
-          {message}
-        </Text>
-      )}
+      <Notice
+        tone={result === 'failed' ? 'error' : 'info'}
+        text={warning === null ? message : `${message}\n${warning}`}
+      />
       <View style={styles.buttons}>
         <Button
           variant="primary"
@@ -91,7 +88,7 @@ export function ExportFooter({ controls }: { controls: ExportControls }): ReactE
         <>
           <Notice tone="error" text={state.message} />
           {state.message === NO_SPACE_MESSAGE && (
-            <Text variant="caption" color={colors.secondaryText} style={styles.status}>
+            <Text variant="caption" color={colors.secondaryText} style={styles.hint}>
               Free some space on this device, or export less.
             </Text>
           )}
@@ -109,7 +106,7 @@ export function ExportFooter({ controls }: { controls: ExportControls }): ReactE
 }
 
 const styles = StyleSheet.create({
-  status: { paddingVertical: spacing.xs, textAlign: 'center' },
+  hint: { paddingVertical: spacing.xs, textAlign: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

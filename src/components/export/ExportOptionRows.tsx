@@ -12,10 +12,16 @@ const LOOP_OPTIONS = LOOP_COUNTS.map(value => ({ value, label: formatCount(value
 interface Props {
   options: ExportOptions;
   isBaseMuted: boolean;
+  disabled: boolean;
   onChange: (changes: Partial<ExportOptions>) => void;
 }
 
-export function ExportOptionRows({ options, isBaseMuted, onChange }: Props): ReactElement {
+export function ExportOptionRows({
+  options,
+  isBaseMuted,
+  disabled,
+  onChange,
+}: Props): ReactElement {
   return (
     <View style={styles.rows}>
       <View style={styles.lengthRow}>
@@ -29,6 +35,7 @@ export function ExportOptionRows({ options, isBaseMuted, onChange }: Props): Rea
           label="Length"
           options={LOOP_OPTIONS}
           value={options.loopCount}
+          disabled={disabled}
           onChange={loopCount => onChange({ loopCount })}
           style={styles.lengthControl}
         />
@@ -37,13 +44,14 @@ export function ExportOptionRows({ options, isBaseMuted, onChange }: Props): Rea
         label="Gong on the downbeat"
         description="Starts on the gong, to line up with a DAW’s bars"
         isOn={options.startsOnGong}
+        disabled={disabled}
         onChange={startsOnGong => onChange({ startsOnGong })}
       />
       <SwitchRow
         label="Include gong cycle"
         description={isBaseMuted ? 'The base is muted' : 'Adds the base’s gongs to the MIDI file'}
-        isOn={options.includesBaseInMidi}
-        disabled={isBaseMuted}
+        isOn={options.includesBaseInMidi && !isBaseMuted}
+        disabled={disabled || isBaseMuted}
         onChange={includesBaseInMidi => onChange({ includesBaseInMidi })}
       />
     </View>

@@ -2,9 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useAppSelector } from '../../context/store';
 import { selectComposition } from '../../modules/composition/compositionSlice';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
-import { planBounce } from '../../modules/export/bouncePlan';
 import { describeFormats } from '../../modules/export/describeExport';
-import { EXPORT_FORMATS, NOTHING_AUDIBLE_MESSAGE } from '../../modules/export/exportFiles';
+import { EXPORT_FORMATS } from '../../modules/export/exportFiles';
 import {
   createExportJob,
   DEFAULT_EXPORT_OPTIONS,
@@ -14,11 +13,13 @@ import {
 import { getMidiTracks } from '../../modules/export/midi/exportMidi';
 import { TUNING_NAMES } from '../../modules/instruments/tuning';
 import { selectTuning } from '../../modules/settings/settingsSlice';
+import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { ExportFooter, isSaving } from './ExportFooter';
 import { ExportOptionRows } from './ExportOptionRows';
 import { FormatCard } from './FormatCard';
+import { NothingAudible } from './NothingAudible';
 import { useExport } from './useExport';
 
 /** Exports the open composition. Closing the sheet cancels a running export. */
@@ -31,12 +32,11 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
     () => createExportJob(composition, shape, tuning, options),
     [composition, shape, tuning, options],
   );
-  const descriptions = useMemo(() => describeFormats(job, planBounce(job)), [job]);
+  const descriptions = useMemo(() => describeFormats(job), [job]);
   const controls = useExport(job);
 
   const { state } = controls;
-  const isRunning = state?.status === 'running';
-  const hasAudio = hasAudibleEvents(job.schedule.tracks);
+  const isBusy = state?.status === 'running' || isSaving(state);
   const hasMidi = hasAudibleEvents(getMidiTracks(job));
 
   function changeOptions(changes: Partial<ExportOptions>): void {
@@ -44,34 +44,37 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
     setOptions(current => ({ ...current, ...changes }));
   }
 
+  const sheetProps = {
+    title: 'Export',
+    subtitle: `${composition.name} · ${TUNING_NAMES[tuning]} · ${composition.tempo} BPM`,
+    onClose,
+  };
+  if (!hasAudibleEvents(job.schedule.tracks)) {
+    return (
+      <Sheet {...sheetProps} footer={<Button label="Back to Compose" onPress={onClose} />}>
+        <NothingAudible />
+      </Sheet>
+    );
+  }
   return (
-    <Sheet
-      title="Export"
-      subtitle={`${composition.name} · ${TUNING_NAMES[tuning]} · ${composition.tempo} BPM`}
-      onClose={onClose}
-      footer={state && <ExportFooter controls={controls} />}
-    >
-      {!hasAudio && <Notice text={NOTHING_AUDIBLE_MESSAGE} />}
+    <Sheet {...sheetProps} footer={state && <ExportFooter controls={controls} />}>
       {EXPORT_FORMATS.map(format => (
         <FormatCard
           key={format}
           format={format}
           description={descriptions[format]}
           state={state?.format === format ? state : null}
-          disabled={isRunning || isSaving(state) || !(format === 'midi' ? hasMidi : hasAudio)}
+          disabled={isBusy || (format === 'midi' && !hasMidi)}
           onPress={() => controls.startExport(format)}
         />
       ))}
-      {hasAudio && !hasMidi && (
-        <Notice text="For MIDI, add some notes or include the gong cycle." />
-      )}
-      {hasAudio && !isRunning && !isSaving(state) && (
-        <ExportOptionRows
-          options={options}
-          isBaseMuted={composition.baseMuted}
-          onChange={changeOptions}
-        />
-      )}
+      {!hasMidi && <Notice text="For MIDI, add notes or include the gong cycle." />}
+      <ExportOptionRows
+        options={options}
+        isBaseMuted={composition.baseMuted}
+        disabled={isBusy}
+        onChange={changeOptions}
+      />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import KeyboardMusic from 'lucide-react-native/icons/keyboard-music';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { FormatDescription } from '../../modules/export/describeExport';
 import type { ExportFormat } from '../../modules/export/exportFiles';
 import { Text } from '../Text';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
@@ -19,7 +20,7 @@ const FORMATS = {
 
 interface Props {
   format: ExportFormat;
-  description: string;
+  description: FormatDescription;
   /** null unless the latest export is of this format. */
   state: ExportState | null;
   disabled: boolean;
@@ -49,14 +50,19 @@ function CardRow({ format, description, state }: Props): ReactElement {
         <FormatIcon size={22} color={colors.accent} />
       </View>
       <View style={styles.texts}>
-        <Text variant="strong">{title}</Text>
+        <View style={styles.titleRow}>
+          <Text variant="strong">{title}</Text>
+          {description.size !== null && (
+            <Text variant="caption" color={colors.secondaryText}>
+              {description.size}
+            </Text>
+          )}
+        </View>
         <Text variant="detail" color={colors.secondaryText}>
-          {description}
+          {description.contents}
         </Text>
       </View>
-      <View>
-        <StatusMark state={state} />
-      </View>
+      <StatusMark state={state} />
     </View>
   );
 }
@@ -87,7 +93,7 @@ export function FormatCard(props: Props): ReactElement {
   return (
     <Touchable
       label={title}
-      accessibilityHint={description}
+      accessibilityHint={[description.contents, description.size].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={onPress}
       style={[styles.card, state && (state.status === 'failed' ? styles.failed : styles.active)]}
@@ -118,6 +124,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   texts: { flex: 1, gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   // Wide enough for "100%", so that the description does not rewrap as the number grows.
   percent: { minWidth: MIN_TOUCH_SIZE, textAlign: 'right', fontVariant: ['tabular-nums'] },
   progressTrack: {

@@ -1,9 +1,8 @@
 import { formatCount } from '../../utils/text';
 import { getAudibleTracks } from '../composition/track';
-import type { BouncePlan } from './bouncePlan';
+import { planBounce } from './bouncePlan';
 import type { ExportFormat } from './exportFiles';
 import type { ExportJob } from './exportJob';
-import { getMidiInstruments } from './midi/exportMidi';
 
 /** Returns minutes and seconds, such as "1:05". */
 export function formatDuration(durationSeconds: number): string {
@@ -29,21 +28,24 @@ function describeStemSources({ composition }: ExportJob): string {
   return trackCount === 0 ? 'The base' : `${tracks} and the base`;
 }
 
+export interface FormatDescription {
+  readonly contents: string;
+  /** null for MIDI, which is too small to matter. */
+  readonly size: string | null;
+}
+
 /** Returns what each format would hold, for the user to read before exporting. */
-export function describeFormats(job: ExportJob, plan: BouncePlan): Record<ExportFormat, string> {
-  const { stems, durationSeconds, fileByteCount } = plan;
+export function describeFormats(job: ExportJob): Record<ExportFormat, FormatDescription> {
+  const { stems, durationSeconds, fileByteCount } = planBounce(job);
   return {
-    audio: [
-      formatCount(job.loopCount, 'loop'),
-      'WAV',
-      formatDuration(durationSeconds),
-      formatByteCount(fileByteCount),
-    ].join(' · '),
-    stems: [
-      describeStemSources(job),
-      formatCount(stems.length, 'WAV file'),
-      formatByteCount(stems.length * fileByteCount),
-    ].join(' · '),
-    midi: `${formatCount(getMidiInstruments(job).length, 'instrument')} · this gamelan’s tuning, as pitch bend`,
+    audio: {
+      contents: `${formatCount(job.loopCount, 'loop')} · WAV · ${formatDuration(durationSeconds)}`,
+      size: formatByteCount(fileByteCount),
+    },
+    stems: {
+      contents: `${describeStemSources(job)} · ${formatCount(stems.length, 'WAV file')}`,
+      size: formatByteCount(stems.length * fileByteCount),
+    },
+    midi: { contents: 'This gamelan’s tuning, as pitch bend', size: null },
   };
 }

@@ -20,6 +20,7 @@ const LONGEST = {
 
 const CROWDED = {
   ...LONGEST,
+  tuning: 'slendro' as const,
   tracks: LONGEST.tracks.map(track => ({ ...track, octaveDoubling: true })),
 };
 
@@ -31,7 +32,10 @@ function createExportScene(
   return {
     name: `export-${name}`,
     async setUp(page) {
-      await openInCompose(page, composition, { shapes: [LONG_SHAPE] });
+      await openInCompose(page, composition, {
+        shapes: [LONG_SHAPE],
+        settings: { tuning: composition.tuning },
+      });
       await pressButton(page, 'Export');
       await page.getByRole('dialog', { name: 'Export' }).waitFor();
       await act(page);
@@ -48,7 +52,10 @@ export const exportScenes: Scene[] = [
     await page.getByText(/^[1-9]\d%$/).waitFor();
   }),
   createExportScene('shared', SKETCH, page => downloadExport(page, 'Audio')),
-  createExportScene('midi-warning', CROWDED, page => downloadExport(page, 'MIDI')),
+  createExportScene('midi-warning', CROWDED, async page => {
+    await downloadExport(page, 'MIDI');
+    await page.getByText('MIDI has too few channels').waitFor();
+  }),
   createExportScene('no-space', LONGEST, async page => {
     await pressButton(page, 'Stems');
     await page.getByText('Not enough storage to export').waitFor();
