@@ -52,7 +52,7 @@ test.describe('on a tablet', () => {
     await page.reload();
 
     await expect(getButton(page, 'Show Theory')).toBeVisible();
-    await expect(getButton(page, 'Java and Bali')).toBeHidden();
+    await expect(page.getByText('Java and Bali')).toBeHidden();
   });
 
   test('collapsing the sidebar stops its example and keeps its article', async ({ page }) => {

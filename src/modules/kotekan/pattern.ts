@@ -30,8 +30,8 @@ export const TECHNIQUE_EXPLANATIONS: Record<Technique, string> = {
   nyogCag: 'Two players take alternate notes.',
   imbal: 'A simplified imbal: two notes each, in turn.',
   javaneseImbal: 'Single strokes in turn, ending on your note.',
-  telu: '“Three”: three tones, and both play the middle one.',
-  empat: '“Four”: two tones each. The outer two sound together.',
+  telu: '“Three” tones: both play the middle one.',
+  empat: '“Four” tones: the outer two sound together.',
 };
 
 export function getTechnique(style: KotekanStyle, isJavaneseImbal: boolean): Technique {

@@ -8,7 +8,7 @@ import { compileInterlock, createInterlock } from '../kotekan/interlock';
 import type { Part, Technique } from '../kotekan/pattern';
 import type { Schedule } from '../playback/schedule';
 import type { ScheduleSelector } from '../playback/transport';
-import { compilePerformance } from '../repertoire/performance';
+import { BEATS_AFTER_GONG, compilePerformance } from '../repertoire/performance';
 import { getPieceTuning, type Piece } from '../repertoire/piece';
 import { findPiece } from '../repertoire/pieces';
 import { selectTuning } from '../settings/settingsSlice';
@@ -17,8 +17,6 @@ import { compileComparisonPhrase, compileInstrumentPhrase, compileScale } from '
 import { selectDemoOptions, type DemoOptions, type WithTheory } from './theorySlice';
 
 const KOTEKAN_TEMPO = 96;
-/** An example ends this long after its closing gong, before the next step. */
-const BEATS_AFTER_GONG = 1 / 8;
 
 export const ENSEMBLE_PIECES: Record<Tuning, Piece> = {
   pelog: findPiece('kebo-giro')!,

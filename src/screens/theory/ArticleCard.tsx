@@ -20,8 +20,7 @@ export function ArticleCard({ article, overline, style }: Props): ReactElement {
   const openArticle = useOpenArticle();
   return (
     <Touchable
-      label={overline ? `${overline}: ${article.title}` : article.title}
-      accessibilityHint={article.summary}
+      label={`${overline ? `${overline}: ` : ''}${article.title}, ${article.summary}`}
       onPress={() => openArticle(article.id)}
       style={[styles.card, style]}
     >

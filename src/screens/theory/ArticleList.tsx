@@ -28,8 +28,9 @@ export function ArticleList(): ReactElement {
         <SectionHeader title="The recordings" />
         <Text variant="caption" color={colors.secondaryText}>
           The Javanese gamelan of Casa da Música, Porto, recorded by Pedro Augusto and Rui Penha. ©
-          2014 Digitópia, Casa da Música, under the Artistic License 2.0. Our copies are mono,
-          filtered, trimmed and evened in loudness. No pitch is changed.
+          2014 Digitópia, Casa da Música, under the Artistic License 2.0. Our copies are modified:
+          mono, filtered, trimmed and evened in loudness, with the great gong brightened for small
+          speakers. No pitch is changed.
         </Text>
       </View>
     </ScrollView>

@@ -13,7 +13,7 @@ jest.mock('@react-navigation/native', () => ({
 beforeEach(() => jest.mocked(useIsFocused).mockReturnValue(true));
 afterEach(() => jest.restoreAllMocks());
 
-async function pressControls(...labels: string[]) {
+async function pressControls(...labels: (string | RegExp)[]) {
   for (const label of labels) {
     await fireEventAsync.press(screen.getByLabelText(label));
   }
@@ -22,16 +22,16 @@ async function pressControls(...labels: string[]) {
 test('a name in the text plays its instrument', async () => {
   const { services } = await renderInApp(<TheoryScreen />);
 
-  await pressControls('Java and Bali', 'Hear gambang');
+  await pressControls(/^Java and Bali,/, 'Hear gambang');
 
   expect(services.audioEngine.schedule?.tracks).toMatchObject([{ instrument: 'gambang' }]);
 });
 
 test('the Next card opens the next article and stops the example', async () => {
   const { store } = await renderInApp(<TheoryScreen />);
-  await pressControls('Kotekan', 'Play Both');
+  await pressControls(/^Kotekan,/, 'Play Both');
 
-  await pressControls('Next: The instrument family');
+  await pressControls(/^Next: The instrument family,/);
 
   expect(screen.getByText('Theory · 6 of 7')).toBeOnTheScreen();
   expect(store.getState().playback.status).toBe('stopped');
@@ -40,7 +40,7 @@ test('the Next card opens the next article and stops the example', async () => {
 test('the kotekan demo plays polos, sangsih, then both, in one run', async () => {
   const { audioEngine } = (await renderInApp(<TheoryScreen />)).services;
   const startPlayback = jest.spyOn(audioEngine, 'startPlayback');
-  await pressControls('Kotekan');
+  await pressControls(/^Kotekan,/);
   const audibleParts = [];
 
   for (const label of ['Play Polos', 'Play Sangsih', 'Play Both']) {
@@ -63,11 +63,11 @@ describe('Android’s back button', () => {
   test('returns from an article to the list', async () => {
     await renderInApp(<TheoryScreen />);
     const addEventListener = spyOnBackHandler();
-    await pressControls('Kotekan');
+    await pressControls(/^Kotekan,/);
 
     await act(async () => addEventListener.mock.lastCall![1]());
 
-    expect(screen.getByLabelText('Java and Bali')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Java and Bali,/)).toBeOnTheScreen();
   });
 
   test('is left to another tab that has the focus', async () => {
@@ -75,7 +75,7 @@ describe('Android’s back button', () => {
     await renderInApp(<TheoryScreen />);
     const addEventListener = spyOnBackHandler();
 
-    await pressControls('Kotekan');
+    await pressControls(/^Kotekan,/);
 
     expect(addEventListener).not.toHaveBeenCalled();
   });

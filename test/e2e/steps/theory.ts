@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton } from '../fixtures';
+import { openTab } from '../fixtures';
 
 /** Shows the list of articles. A tablet already has it in the sidebar. */
 export async function openTheory(page: Page) {
@@ -12,5 +12,5 @@ export async function openTheory(page: Page) {
 
 export async function openArticle(page: Page, title: string) {
   await openTheory(page);
-  await pressButton(page, title);
+  await page.getByRole('button', { name: `${title}, ` }).click();
 }

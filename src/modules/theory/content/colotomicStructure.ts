@@ -19,7 +19,7 @@ export const COLOTOMIC_STRUCTURE: Article = {
     {
       heading: 'Four voices',
       paragraphs: [
-        'Marking time with particular instruments in this way is called *colotomy*. Say their names aloud, because each imitates its sound.',
+        'Marking time with particular instruments in this way is called *colotomy*. Say the names aloud: each one imitates the instrument’s sound.',
         'The [gong](gongAgeng) closes the cycle. The [kenong](kenong), a large kettle, closes each main phrase, and always joins the gong on the last. The [kempul](kempul), a smaller hanging gong, falls halfway between kenong strokes. The little [kethuk](kethuk) fills the gaps that remain.',
         'One stroke is left out. Just after the gong, the first place for a kempul stays silent. This rest is the *wela*, and you can see it as a gap on the wheel.',
       ],

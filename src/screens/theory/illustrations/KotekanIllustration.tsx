@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { InterlockView } from '../../../components/kotekan/InterlockView';
 import { colors, spacing } from '../../../components/theme';
+import { useLayout } from '../../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../../context/store';
 import { usePlaybackStep } from '../../../context/usePlaybackPosition';
 import { createDemoPattern } from '../../../modules/kotekan/demo';
@@ -24,6 +25,7 @@ const CHOICES = [
 
 export function KotekanIllustration(): ReactElement {
   const dispatch = useAppDispatch();
+  const { isShort } = useLayout();
   const tuning = useAppSelector(selectTuning);
   const { mutedPart } = useAppSelector(selectDemoOptions);
   const { status, toggle } = useExample('interlock');
@@ -46,7 +48,7 @@ export function KotekanIllustration(): ReactElement {
         labels={getPartLabels(PATTERN)}
         mutedParts={mutedPart ? [mutedPart] : []}
         position={position}
-        minGraphHeight={128}
+        minGraphHeight={isShort ? 72 : 128}
       />
       <View style={styles.buttons}>
         {CHOICES.map(choice => (
