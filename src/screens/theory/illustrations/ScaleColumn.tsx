@@ -77,7 +77,8 @@ export function ScaleColumn({
               color={colors.secondaryText}
               style={[
                 styles.step,
-                { [side]: 0, top: getPitchY(semitones - stepCents / 200) - STEP_LABEL_HEIGHT / 2 },
+                side === 'right' && styles.rightStep,
+                { top: getPitchY(semitones - stepCents / 200) - STEP_LABEL_HEIGHT / 2 },
               ]}
             >
               {Math.round(stepCents)}¢
@@ -109,6 +110,7 @@ const styles = StyleSheet.create({
   bar: { height: BAR_HEIGHT, alignItems: 'center', justifyContent: 'center', borderRadius: 7 },
   pointer: { width: POINTER_WIDTH, height: 2 },
   step: { position: 'absolute', fontSize: 11, pointerEvents: 'none' },
+  rightStep: { right: 0 },
   ring: {
     height: BAR_HEIGHT + spacing.sm,
     borderWidth: 2,
