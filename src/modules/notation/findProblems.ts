@@ -3,10 +3,23 @@ import { GATRA_BEAT_COUNT } from '../arrangement/gatra';
 import { MAX_COMPOSITION_BEAT_COUNT } from '../composition/composition';
 import { getBeatStrokes, type Cycle } from '../cycle/cycleShape';
 import { findBuiltinShape } from '../cycle/forms';
+import type { NotesLine } from './classifyLines';
 import { getEndBeat, getLastGonganLines, placeTokens, type PlacedLine } from './placeLines';
-import type { MelodyLine } from './readMelodyLines';
+import { MAX_BUKA_BEAT_COUNT, type MelodyLine } from './readMelodyLines';
 
 const SHORTEST_DURATION = 0.25;
+
+export const TOO_MANY_BEATS_PROBLEM = `This is more than ${MAX_COMPOSITION_BEAT_COUNT} beats, the longest that a composition can be. Paste one section at a time.`;
+
+/** Whether the digits alone pass the beat limit in every style, so that none needs to be tried. */
+export function hasTooManyNotes(lines: readonly NotesLine[], subdivision: number): boolean {
+  const text = lines.map(line => (line.isBuka ? '' : line.notes)).join('');
+  const notesPerBeat = /[jk]/.test(text) ? 1 / SHORTEST_DURATION : subdivision;
+  return (
+    text.replace(/\D/g, '').length >
+    (MAX_COMPOSITION_BEAT_COUNT + MAX_BUKA_BEAT_COUNT) * notesPerBeat
+  );
+}
 
 function describeCycle(cycle: Cycle): string {
   return findBuiltinShape(cycle)?.name ?? 'this cycle';
@@ -52,7 +65,7 @@ function crossesGongan(line: PlacedLine, cycle: Cycle): boolean {
 /** Returns the first reason why the lines do not divide into gongan of `cycle`, or null. */
 export function findGonganProblem(lines: readonly PlacedLine[], cycle: Cycle): string | null {
   if (getEndBeat(lines) > MAX_COMPOSITION_BEAT_COUNT) {
-    return `This is more than ${MAX_COMPOSITION_BEAT_COUNT} beats, the longest that a composition can be. Paste one section at a time.`;
+    return TOO_MANY_BEATS_PROBLEM;
   }
 
   const crossingIndex = lines.findIndex(line => crossesGongan(line, cycle));

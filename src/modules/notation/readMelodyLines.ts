@@ -4,7 +4,7 @@ import type { NotationStyle } from './notationStyles';
 import { applyModifier, tokenize, type Token } from './tokenize';
 
 /** A buka is shorter than the shortest form's gongan. */
-const MAX_BUKA_BEAT_COUNT = 16;
+export const MAX_BUKA_BEAT_COUNT = 16;
 const KENDHANG_ONLY_DEGREE = 8;
 
 export interface MelodyLine extends NotesLine {
@@ -14,7 +14,7 @@ export interface MelodyLine extends NotesLine {
   readonly unreadableSymbols: readonly string[];
 }
 
-export function countBeats(lines: readonly { beatCount: number }[]): number {
+function countBeats(lines: readonly { beatCount: number }[]): number {
   return lines.reduce((sum, line) => sum + line.beatCount, 0);
 }
 

@@ -3,10 +3,16 @@ import type { Cycle } from '../cycle/cycleShape';
 import { LANCARAN } from '../cycle/forms';
 import { TUNING_DEGREES, type Tuning } from '../instruments/tuning';
 import { classifyLines, type Aside, type NotesLine } from './classifyLines';
-import { findGonganProblem, findLineProblems } from './findProblems';
+import { findCandidateStyles } from './findCandidateStyles';
+import {
+  findGonganProblem,
+  findLineProblems,
+  hasTooManyNotes,
+  TOO_MANY_BEATS_PROBLEM,
+} from './findProblems';
 import { inferCycle } from './inferCycle';
 import { readHeader, type NotationHeader } from './notationHeader';
-import { NOTATION_STYLES, type NotationStyle } from './notationStyles';
+import type { NotationStyle } from './notationStyles';
 import { getEndBeat, placeLines, placeTokens, type PlacedToken } from './placeLines';
 import { readMelodyLines } from './readMelodyLines';
 
@@ -51,6 +57,9 @@ interface Attempt {
 }
 
 const UNREADABLE_SYMBOL_PENALTY = 1000;
+const TOO_LONG_PROBLEM = 'This is more than 20,000 characters. Paste one piece at a time.';
+const UNMARKED_GONGS_DOUBT =
+  'The gong marks are further apart than in any form that Laras knows, so it adds gongs between them. Name the form to confirm.';
 const NO_MELODY_PROBLEM = 'No melody found. Write notes as 1 to 7 and rests as dots: .6.5 .3.2';
 
 function attemptStyle(
@@ -105,6 +114,19 @@ function findPossibleStyles(attempts: readonly Attempt[]): NotationStyle[] {
     .map(attempt => attempt.style);
 }
 
+function hasUnmarkedGongs({ tokens, beatCount, cycle }: Attempt): boolean {
+  const gongCount = tokens.filter(token => token.stroke === 'gong').length;
+  return gongCount > 0 && gongCount < beatCount / cycle.beats;
+}
+
+function describeAmbiguity([first, second]: readonly NotationStyle[]): string {
+  return `This can be read in two ways, with different lengths: “${first.name}” or “${second.name}”.`;
+}
+
+function describeSilentNote({ lineNumber, step }: PlacedToken): string {
+  return `Line ${lineNumber} has a ${step?.degree}, which is silent in Sléndro.`;
+}
+
 /** Reads typed kepatihan. It tries every style and keeps the one that gives whole gongan. */
 export function readNotation(text: string, choices: NotationChoices = {}): NotationReading {
   const isTooLong = text.length > MAX_NOTATION_LENGTH;
@@ -112,32 +134,27 @@ export function readNotation(text: string, choices: NotationChoices = {}): Notat
   const header = readHeader(headerLines);
   const knownCycle = choices.cycle ?? header.cycle;
 
-  const attempts = NOTATION_STYLES.map(style =>
-    attemptStyle(notesLines, style, header, knownCycle),
+  const refusal =
+    (isTooLong && TOO_LONG_PROBLEM) ||
+    (hasTooManyNotes(notesLines, header.subdivision) && TOO_MANY_BEATS_PROBLEM);
+  const linesToRead = refusal ? [] : notesLines;
+
+  const attempts = findCandidateStyles(linesToRead).map(style =>
+    attemptStyle(linesToRead, style, header, knownCycle),
   );
   const possibleStyles = findPossibleStyles(attempts);
   const best =
     attempts.find(({ style }) => style === choices.style && possibleStyles.includes(style)) ??
     attempts.reduce((first, second) => (second.penalty < first.penalty ? second : first));
-  const problems = isTooLong
-    ? ['This is more than 20,000 characters. Paste one piece at a time.']
-    : best.problems;
+  const problems = refusal ? [refusal] : best.problems;
 
   const pelogNote = findPelogNote(best.tokens, header);
   const tuning = choices.tuning ?? header.tuning ?? (pelogNote ? 'pelog' : 'slendro');
-  const gongCount = best.tokens.filter(token => token.stroke === 'gong').length;
   const doubts = [
-    possibleStyles.length > 1 &&
-      !choices.style &&
-      `This can be read in two ways, with different lengths: “${possibleStyles[0].name}” or “${possibleStyles[1].name}”.`,
-    !knownCycle &&
-      gongCount > 0 &&
-      gongCount < best.beatCount / best.cycle.beats &&
-      'The gong marks are further apart than in any form that Laras knows, so it adds gongs between them. Name the form to confirm.',
-    tuning === 'slendro' &&
-      pelogNote &&
-      `Line ${pelogNote.lineNumber} has a ${pelogNote.step?.degree}, which is silent in Sléndro.`,
-  ].filter(doubt => typeof doubt === 'string');
+    possibleStyles.length > 1 && !choices.style ? describeAmbiguity(possibleStyles) : null,
+    !knownCycle && hasUnmarkedGongs(best) ? UNMARKED_GONGS_DOUBT : null,
+    tuning === 'slendro' && pelogNote ? describeSilentNote(pelogNote) : null,
+  ].filter(doubt => doubt !== null);
 
   return {
     header,

@@ -3,9 +3,6 @@ import type { Modifier, NotationStyle } from './notationStyles';
 
 const MAX_OCTAVE_MARK_COUNT = 2;
 
-/** White space, bar lines and repeat brackets. */
-const SEPARATOR = /[\s|/:_[\]{};]/;
-
 export interface Token {
   step: Step;
   /** 1, or less under a beam. */
@@ -17,6 +14,11 @@ export interface Token {
 export interface TokenizedText {
   readonly tokens: Token[];
   readonly unreadableSymbols: string[];
+}
+
+/** White space, bar lines and repeat brackets. */
+export function isSeparator(symbol: string): boolean {
+  return /[\s|/:_[\]{};]/.test(symbol);
 }
 
 /** Returns false if `modifier` cannot apply to the token, as an octave mark on a rest cannot. */
@@ -70,7 +72,7 @@ export function tokenize(text: string, style: NotationStyle): TokenizedText {
       if (prefix.beamDuration) {
         beams.push({ duration: prefix.beamDuration, remaining: 2 * prefix.beamDuration });
       }
-    } else if (SEPARATOR.test(symbol)) {
+    } else if (isSeparator(symbol)) {
       adjacentToken = null;
     } else if (!suffix || !suffixTarget || !applyModifier(suffixTarget, suffix)) {
       unreadableSymbols.push(symbol);
