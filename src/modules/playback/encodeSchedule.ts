@@ -24,7 +24,7 @@ function encodeUint32(value: number): Uint8Array {
   return new Uint8Array(Uint32Array.of(value).buffer);
 }
 
-function encodeString(text: string): Uint8Array {
+export function encodeString(text: string): Uint8Array {
   const bytes = textEncoder.encode(text);
   return concatenateBytes([encodeUint32(bytes.length), bytes]);
 }
