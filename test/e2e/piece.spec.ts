@@ -19,7 +19,7 @@ test('acceptance 9: an edited Gangsaran is saved as a copy, and the original is 
 
   await openTab(page, 'Library');
   await pressButton(page, 'Back to Library');
-  await expect(page.getByRole('button', { name: /^Test\b/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open Test' })).toBeVisible();
 
   await openPiece(page, 'Gangsaran');
   await pressButton(page, 'Load into sequencer');
@@ -49,4 +49,15 @@ test('arranged parts arrive as tracks that one Undo removes', async ({ page }) =
   await page.getByRole('button', { name: /^Undo/ }).click();
   await expect(getSteps(page, 'Peking')).toHaveCount(0);
   await expect(getSteps(page, 'Saron')).toHaveCount(16);
+});
+
+test("Practise opens a part on the Play tab, in the piece's tuning", async ({ page }) => {
+  await openPiece(page, 'Pangkur');
+
+  await pressButton(page, 'Practise');
+  await pressButton(page, 'Practise Saron');
+
+  await expect(page.getByText('Ladrang Pangkur').filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Play', selected: true })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Sléndro' })).toBeChecked();
 });

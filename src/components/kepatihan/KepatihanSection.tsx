@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 import { colors, radii } from '../theme';
-import { Touchable } from '../Touchable';
 import { KepatihanLine } from './KepatihanLine';
 import { SECTION_PADDING, type SectionLayout } from './layOutPage';
 
@@ -10,16 +9,18 @@ interface Props {
   section: SectionLayout;
   labelHeight: number;
   isSelected: boolean;
-  onGonganPress?: (gonganIndex: number) => void;
 }
 
 /** One gongan, or the buka, under its label. */
-export const KepatihanSection = memo(function Section(props: Props) {
-  const { section, labelHeight, isSelected, onGonganPress } = props;
-  const { label, gonganIndex, description, lines, metrics } = section;
-  const style = [styles.section, isSelected && styles.selected];
-  const content = (
-    <>
+export const KepatihanSection = memo(function Section({ section, labelHeight, isSelected }: Props) {
+  const { label, description, lines, metrics } = section;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label ?? 'Notation'}${isSelected ? ', selected' : ''}: ${description}`}
+      style={[styles.section, isSelected && styles.selected]}
+    >
       {label !== null && (
         <Text
           variant="caption"
@@ -33,26 +34,6 @@ export const KepatihanSection = memo(function Section(props: Props) {
       {lines.map(line => (
         <KepatihanLine key={line.startBeat} phrase={line} metrics={metrics} />
       ))}
-    </>
-  );
-
-  if (onGonganPress && gonganIndex !== null) {
-    return (
-      <Touchable
-        role="checkbox"
-        label={`Gongan ${gonganIndex + 1}`}
-        accessibilityHint={description}
-        aria-checked={isSelected}
-        onPress={() => onGonganPress(gonganIndex)}
-        style={style}
-      >
-        {content}
-      </Touchable>
-    );
-  }
-  return (
-    <View accessible role="img" aria-label={`${label ?? 'Notation'}: ${description}`} style={style}>
-      {content}
     </View>
   );
 });

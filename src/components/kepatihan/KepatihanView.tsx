@@ -25,7 +25,6 @@ interface Props extends Score {
   position?: PlaybackPosition;
   /** Tints these gongan. */
   selectedRange?: GonganRange | null;
-  onGonganPress?: (gonganIndex: number) => void;
   /** Called when the light enters a line, with that line's y in the window. */
   onLineChange?: (windowY: number) => void;
 }
@@ -37,7 +36,7 @@ function isInRange(index: number | null, range: GonganRange | null): boolean {
 /** Shows a track as cipher notation, as wide as its parent. It does not scroll by itself. */
 export const KepatihanView = memo(function Kepatihan(props: Props) {
   const { track, cycle, buka, gonganLabels } = props;
-  const { position, selectedRange = null, onGonganPress, onLineChange } = props;
+  const { position, selectedRange = null, onLineChange } = props;
   const [width, setWidth] = useState(0);
   const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const labelHeight = textStyles.caption.lineHeight * fontScale;
@@ -76,7 +75,6 @@ export const KepatihanView = memo(function Kepatihan(props: Props) {
               section={section}
               labelHeight={labelHeight}
               isSelected={isInRange(section.gonganIndex, selectedRange)}
-              onGonganPress={onGonganPress}
             />
           ))}
           {position && (
