@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../src/modules/library/keyValueStorage';
 /** Android stores a larger entry, but then fails to read it. */
 export const MAX_ENTRY_BYTE_COUNT = 2 * 1024 * 1024;
 
-export interface StorageCall {
+interface StorageCall {
   readonly method: keyof KeyValueStorage;
   readonly key?: string;
 }

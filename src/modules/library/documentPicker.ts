@@ -1,4 +1,4 @@
-export interface PickedDocument {
+interface PickedDocument {
   readonly name: string;
   readonly byteCount: number;
   /** Reads the whole file as UTF-8. */

@@ -4,28 +4,28 @@ import { settingsChanged } from '../settings/settingsSlice';
 import type { AutosavedRecords } from './autosave';
 import { AutosavedRecord } from './autosavedRecord';
 import { addComposition, adoptShape, openBlankComposition } from './compositionActions';
-import { loadSummaries, readSavedComposition } from './compositionStorage';
+import { getCompositionKey, loadSummaries, readSavedComposition } from './compositionStorage';
 import {
   recordFoundUnreadable,
-  selectSummary,
+  selectUnreadableRecords,
   type LibraryThunk,
   type UnreadableRecord,
 } from './librarySlice';
 import { cycleShapesSchema, draftSchema, settingsSchema, type Draft } from './schemas';
 
-/** A crash can leave the draft behind a save or a rename, and then the saved version wins. */
 function restoreDraft(draft: Draft): LibraryThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const summary = selectSummary(getState(), draft.composition.id);
-    const isOutdated = summary && summary.updatedAt !== draft.composition.updatedAt;
-    const saved = isOutdated ? await dispatch(readSavedComposition(summary.id)) : null;
-    const { composition } = dispatch(adoptShape(saved ?? draft));
-    dispatch(
-      compositionOpened({
-        composition: { ...composition, name: summary?.name ?? composition.name },
-        isEdited: draft.isEdited && !saved,
-      }),
+    const { id, updatedAt } = draft.composition;
+    const saved = await dispatch(readSavedComposition(id));
+    // A crash can leave the draft behind a save or a rename.
+    const isOutdated = saved !== null && saved.composition.updatedAt !== updatedAt;
+    const { composition } = dispatch(adoptShape(isOutdated ? saved : draft));
+    const name = saved?.composition.name ?? composition.name;
+    const isOnlyReadableCopy = selectUnreadableRecords(getState()).some(
+      record => record.key === getCompositionKey(id),
     );
+    const isEdited = isOnlyReadableCopy || (draft.isEdited && !isOutdated);
+    dispatch(compositionOpened({ composition: { ...composition, name }, isEdited }));
   };
 }
 

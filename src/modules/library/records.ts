@@ -6,12 +6,12 @@ const FORMAT_VERSION = 1;
 /** `unavailable` means that the storage rejected the read, which may succeed another time. */
 export type ReadFailure = 'unavailable' | 'damaged' | 'newer';
 
-export type DecodeResult<Value> =
+type DecodeResult<Value> =
   | { readonly status: 'valid'; readonly value: Value }
   | { readonly status: 'damaged'; readonly detail: string }
   | { readonly status: 'newer' };
 
-export type ReadResult<Value> =
+type ReadResult<Value> =
   DecodeResult<Value> | { readonly status: 'unavailable' } | { readonly status: 'missing' };
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });

@@ -5,12 +5,12 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { useLayout } from '../../context/LayoutProvider';
 import type { Cycle } from '../../modules/cycle/cycleShape';
 import { PreviewButton } from './PreviewButton';
+import { useLibraryGrid } from './useLibraryGrid';
 
 export const ROW_WHEEL_SIZE = 56;
-const TILE_WHEEL_SIZE = 124;
+const TILE_WHEEL_SIZE = 108;
 
 /** What a card's three buttons do. */
 export interface ItemActions<Item> {
@@ -37,14 +37,14 @@ export function ItemCard<Item extends { id: string; name: string }>({
   status,
   actions,
 }: Props<Item>): ReactElement {
-  const { isLarge } = useLayout();
+  const { hasTiles } = useLibraryGrid();
   return (
-    <View style={[styles.card, isLarge ? styles.tile : styles.row, !!status && styles.marked]}>
+    <View style={[styles.card, hasTiles ? styles.tile : styles.row, !!status && styles.marked]}>
       <PreviewButton
         itemId={item.id}
         name={item.name}
         cycle={cycle}
-        size={isLarge ? TILE_WHEEL_SIZE : ROW_WHEEL_SIZE}
+        size={hasTiles ? TILE_WHEEL_SIZE : ROW_WHEEL_SIZE}
         onStart={() => actions.startPreview(item)}
         onStop={actions.stopPreview}
       />
@@ -53,9 +53,9 @@ export function ItemCard<Item extends { id: string; name: string }>({
         accessibilityHint={status ? `${description}. ${status}` : description}
         onPress={() => actions.open(item)}
         onLongPress={() => actions.showMenu(item)}
-        style={[styles.texts, isLarge ? styles.tileTexts : styles.rowTexts]}
+        style={[styles.texts, hasTiles ? styles.tileTexts : styles.rowTexts]}
       >
-        <Text variant={isLarge ? 'heading' : 'strong'} numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {item.name}
         </Text>
         <Text variant="caption" color={colors.secondaryText}>
@@ -72,7 +72,7 @@ export function ItemCard<Item extends { id: string; name: string }>({
         label={`More for ${item.name}`}
         color={colors.secondaryText}
         onPress={() => actions.showMenu(item)}
-        style={isLarge && styles.tileMenu}
+        style={hasTiles && styles.tileMenu}
       />
     </View>
   );
@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm,
   },
-  tileTexts: { flexGrow: 1, padding: spacing.lg },
-  tileMenu: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  tileTexts: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.md },
+  tileMenu: { position: 'absolute', top: 0, right: 0 },
 });

@@ -17,7 +17,7 @@ function selectOpenStatus(state: AppState, id: string): string | undefined {
   if (selectComposition(state).id !== id) {
     return undefined;
   }
-  return selectIsEdited(state) ? 'Open, with unsaved changes' : 'Open in Compose';
+  return selectIsEdited(state) ? 'Open · unsaved changes' : 'Open in Compose';
 }
 
 export const CompositionCard = memo(function CompositionCardView(props: Props<CompositionSummary>) {

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { PieceShelf } from '../../components/repertoire/PieceShelf';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../components/theme';
-import { useLayout } from '../../context/LayoutProvider';
 import { useAppSelector } from '../../context/store';
 import type { CycleShape } from '../../modules/cycle/cycleShape';
 import { selectCustomShapes } from '../../modules/cycle/cycleShapesSlice';
@@ -19,8 +18,7 @@ import type { ItemActions } from './ItemCard';
 import { CompositionCard, ShapeCard } from './LibraryCards';
 import { createLibraryRows, type LibraryRow } from './libraryRows';
 import { UnreadableNotice } from './UnreadableNotice';
-
-const MIN_TILE_WIDTH = 210;
+import { useLibraryGrid } from './useLibraryGrid';
 
 interface Props {
   query: string;
@@ -34,9 +32,7 @@ export const LibraryList = memo(function LibraryListView(props: Props) {
   const summaries = useAppSelector(selectSummaries);
   const shapes = useAppSelector(selectCustomShapes);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { width, isWide, isLarge } = useLayout();
-  const rowColumnCount = isWide ? 2 : 1;
-  const columnCount = isLarge ? Math.floor((width - spacing.xxl) / MIN_TILE_WIDTH) : rowColumnCount;
+  const { hasTiles, columnCount } = useLibraryGrid();
   const rows = useMemo(
     () => createLibraryRows({ summaries, shapes, query, isExpanded, columnCount }),
     [summaries, shapes, query, isExpanded, columnCount],
@@ -133,7 +129,7 @@ export const LibraryList = memo(function LibraryListView(props: Props) {
         <View style={item.kind !== 'compositionsHeader' && styles.row}>{renderRow(item)}</View>
       )}
       ListHeaderComponent={UnreadableNotice}
-      initialNumToRender={isLarge ? 8 : 12}
+      initialNumToRender={hasTiles ? 8 : 12}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

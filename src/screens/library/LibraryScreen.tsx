@@ -1,6 +1,9 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { PracticeSheet } from '../../components/practice/PracticeSheet';
 import { Screen } from '../../components/Screen';
+import { spacing } from '../../components/theme';
+import { useLayout } from '../../context/LayoutProvider';
 import { useAppSelector } from '../../context/store';
 import type { CycleShape } from '../../modules/cycle/cycleShape';
 import { selectCustomShapes } from '../../modules/cycle/cycleShapesSlice';
@@ -21,6 +24,7 @@ export function LibraryScreen(): ReactElement {
     state =>
       selectSummaries(state).length + selectCustomShapes(state).length >= SEARCH_MIN_ITEM_COUNT,
   );
+  const { isWide } = useLayout();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const [preview, setPreview] = useState<PreviewSource | null>(null);
@@ -40,9 +44,17 @@ export function LibraryScreen(): ReactElement {
   }, [compositionCommands, shapeCommands]);
   const showAbout = useCallback(() => setIsAboutOpen(true), []);
 
+  const searchField = (isLong || query !== '') && (
+    <SearchField
+      query={query}
+      onChange={setQuery}
+      style={isWide ? styles.headerSearch : styles.search}
+    />
+  );
+
   return (
-    <Screen title="Library">
-      {(isLong || query !== '') && <SearchField query={query} onChange={setQuery} />}
+    <Screen title="Library" headerAccessory={isWide && searchField}>
+      {!isWide && searchField}
       <LibraryList query={deferredQuery} onAboutPress={showAbout} {...cardActions} />
 
       {preview && <Preview source={preview} />}
@@ -67,3 +79,8 @@ export function LibraryScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  headerSearch: { width: 280 },
+});

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../components/theme';
@@ -9,11 +9,12 @@ import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../components/theme';
 interface Props {
   query: string;
   onChange: (query: string) => void;
+  style: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ query, onChange }: Props): ReactElement {
+export function SearchField({ query, onChange, style }: Props): ReactElement {
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <TextField
         label="Search your library"
         isLabelHidden
@@ -42,7 +43,7 @@ export function SearchField({ query, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { justifyContent: 'center', marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  field: { justifyContent: 'center' },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.sm,
