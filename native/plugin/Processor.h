@@ -13,6 +13,11 @@
 
 #include "Engine.h"
 #include "HostTransport.h"
+#include "MidiParser.h"
+#include "Program.h"
+#include "SavedState.h"
+#include "TakeDetector.h"
+#include "TripleBuffer.h"
 
 namespace laras {
 
@@ -69,6 +74,35 @@ class Processor {
   /** Overwrites `frameCount` frames, of any count. `transport` is nullopt if the host has none. */
   void renderBlock(OutputBuffer output, int frameCount, std::optional<HostTransport> transport,
                    std::optional<double> timeSeconds = std::nullopt);
+
+ private:
+  void applyProgram(std::shared_ptr<const Program> program);
+  void triggerNote(const MidiNoteOn& noteOn, int frameOffset);
+  HostState followHost(const std::optional<HostTransport>& transport, int frameCount);
+
+  const std::shared_ptr<SampleBank> bank_;
+  const LoadInstruments loadInstruments_;
+  Engine engine_;
+
+  // Guarded by mutex_, which the render thread never takes.
+  std::mutex mutex_;
+  std::string document_;
+  std::vector<uint8_t> programBytes_;
+  std::shared_ptr<const Program> program_;
+  std::optional<std::vector<uint8_t>> refusedState_;
+  uint32_t restoreCount_ = 0;
+
+  // Shared with the render thread without a lock.
+  TripleBuffer<std::shared_ptr<const Program>> renderPrograms_;
+  std::atomic<double> startBeat_ = 0;
+  std::atomic<double> startBar_ = 0;
+  std::atomic<double> hostTempo_ = 0;
+  std::atomic<HostState> hostState_ = HostState::kUnknown;
+  std::atomic<bool> isPreviewing_ = false;
+
+  // Owned by the render thread.
+  TakeDetector takeDetector_;
+  double sampleRate_ = kBankSampleRate;
 };
 
 }  // namespace laras
