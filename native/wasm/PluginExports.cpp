@@ -4,6 +4,7 @@
 #include <array>
 #include <cstdlib>
 #include <cstring>
+#include <utility>
 
 #include "Processor.h"
 #include "WasmExport.h"
@@ -40,10 +41,6 @@ LARAS_EXPORT void* createProcessor(BankHandle* bank, double sampleRate) {
   auto* instance = new WasmProcessor(*bank);
   instance->processor.prepareStream(sampleRate);
   return instance;
-}
-
-LARAS_EXPORT void deleteProcessor(WasmProcessor* instance) {
-  delete instance;
 }
 
 /** Returns names that each end in a space. */

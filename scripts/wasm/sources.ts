@@ -3,7 +3,7 @@ import path from 'node:path';
 import { PROJECT_DIRECTORY } from '../bank/paths';
 
 /** The directories of native/ that the module contains. Their subdirectories are left out. */
-const SOURCE_DIRECTORIES = ['core', 'wasm'];
+const SOURCE_DIRECTORIES = ['core', 'plugin', 'wasm'];
 
 // The compiler's file system cannot resolve "..", so headers are included by file name alone.
 export const COMPILER_FLAGS = [
