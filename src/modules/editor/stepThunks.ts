@@ -1,6 +1,6 @@
 import type { Thunk } from '../../utils/thunk';
-import { selectCycleShape } from '../composition/selectCycleShape';
 import { setStep } from '../composition/editTrack';
+import { selectCycleShape } from '../composition/selectCycleShape';
 import type { Step } from '../composition/track';
 import { selectSelection, selectTracks } from './editorSelectors';
 import { cursorMoved, type WithEditor } from './editorSlice';

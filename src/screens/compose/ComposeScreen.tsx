@@ -11,11 +11,11 @@ import {
 } from '../../modules/editor/editorSelectors';
 import type { ComposeSheet } from './composeSheet';
 import { ComposeSheets } from './ComposeSheets';
+import { ComposeTrackList } from './ComposeTrackList';
 import { CompositionHeader } from './CompositionHeader';
 import { EmptyComposition } from './EmptyComposition';
 import { KeypadDock } from './KeypadDock';
 import { Toolbar } from './Toolbar';
-import { TrackList } from './TrackList';
 
 /** Below this height the composition's header scrolls away with the tracks. */
 const FIXED_HEADER_MIN_HEIGHT = 700;
@@ -41,7 +41,7 @@ export function ComposeScreen(): ReactElement {
     <Screen title="Compose" headerAccessory={isToolbarInHeader && toolbar}>
       {isHeaderFixed && header}
       {hasTracks ? (
-        <TrackList
+        <ComposeTrackList
           key={openCount}
           header={isHeaderFixed ? null : header}
           position={position}

@@ -1,26 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StrokeRuler } from '../../components/grid/StrokeRuler';
-import { Notice } from '../../components/Notice';
 import { spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { SilentNoteNotice } from '../../components/tracks/SilentNoteNotice';
+import { getGridWidth, getScreenMargin, isTabletLayout } from '../../components/tracks/trackLayout';
 import { CycleWheel } from '../../components/wheel/CycleWheel';
 import { MiniWheel } from '../../components/wheel/MiniWheel';
 import { useLayout } from '../../context/LayoutProvider';
-import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useAppSelector } from '../../context/store';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import {
   selectGonganIndex,
-  selectSilentNoteCount,
   selectSoundingCycle,
   selectTracks,
 } from '../../modules/editor/editorSelectors';
-import { replaceAllSilentNotes } from '../../modules/editor/trackThunks';
-import { TUNING_NAMES } from '../../modules/instruments/tuning';
-import { selectTuning } from '../../modules/settings/settingsSlice';
-import { formatCount } from '../../utils/text';
-import { getGridWidth, getScreenMargin, isTabletLayout } from './composeLayout';
 import type { OpenSheet } from './composeSheet';
 import { CompositionSummary } from './CompositionSummary';
 import { GonganBar } from './GonganBar';
@@ -31,18 +26,6 @@ const MAX_WHEEL_SIZE = 148;
 interface Props {
   position: PlaybackPosition;
   onOpenSheet: OpenSheet;
-}
-
-function SilentNoteNotice(): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const noteCount = useAppSelector(selectSilentNoteCount);
-  const tuning = useAppSelector(selectTuning);
-  return noteCount === 0 ? null : (
-    <Notice
-      text={`${formatCount(noteCount, 'note')} unused in ${TUNING_NAMES[tuning]}`}
-      action={{ label: 'Replace', onPress: () => dispatch(replaceAllSilentNotes()) }}
-    />
-  );
 }
 
 /** What is above the tracks: the wheel, name and actions, the gongan, and the stroke ruler. */

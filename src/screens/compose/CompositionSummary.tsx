@@ -9,11 +9,11 @@ import { useLibraryActions } from '../../components/library/useLibraryActions';
 import { Text } from '../../components/Text';
 import { colors, CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { isNarrowLayout } from '../../components/tracks/trackLayout';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppSelector } from '../../context/store';
 import { selectComposition, selectIsEdited } from '../../modules/composition/compositionSlice';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
-import { isNarrowLayout } from './composeLayout';
 import type { OpenSheet } from './composeSheet';
 
 const DETAIL_PROPS = {

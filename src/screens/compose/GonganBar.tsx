@@ -1,35 +1,30 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Repeat1 from 'lucide-react-native/icons/repeat-1';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
+import { GonganPicker } from '../../components/tracks/GonganPicker';
 import { useShowMessage } from '../../context/MessageProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
-import { usePlaybackStep, type PlaybackPosition } from '../../context/usePlaybackPosition';
+import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { MAX_COMPOSITION_BEAT_COUNT } from '../../modules/composition/composition';
 import { selectComposition } from '../../modules/composition/compositionSlice';
 import { getMaxGonganCount, growComposition } from '../../modules/composition/editGongan';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import { editGongan } from '../../modules/editor/compositionThunks';
-import { selectGonganIndex, selectIsFollowingPlayback } from '../../modules/editor/editorSelectors';
-import {
-  gonganChosen,
-  gonganFollowed,
-  gonganLoopToggled,
-  gonganUnpinned,
-} from '../../modules/editor/editorSlice';
+import { selectGonganIndex } from '../../modules/editor/editorSelectors';
+import { gonganLoopToggled } from '../../modules/editor/editorSlice';
 import type { OpenSheet } from './composeSheet';
-import { GonganChips } from './GonganChips';
 
 interface Props {
   position: PlaybackPosition;
   onOpenSheet: OpenSheet;
 }
 
-/** Chooses the shown gongan, and turns to the sounding one while the view follows playback. */
+/** The gongan picker, with the buttons that add, loop and edit gongan. */
 export function GonganBar({ position, onOpenSheet }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const showMessage = useShowMessage();
@@ -37,21 +32,6 @@ export function GonganBar({ position, onOpenSheet }: Props): ReactElement {
   const gonganCount = useAppSelector(state => selectComposition(state).gonganCount);
   const gonganIndex = useAppSelector(selectGonganIndex);
   const isLooping = useAppSelector(state => state.editor.isLoopingGongan);
-  const isFollowing = useAppSelector(selectIsFollowingPlayback);
-  const soundingIndex = usePlaybackStep(position, shape.beats);
-
-  useEffect(() => {
-    if (isFollowing && soundingIndex !== null) {
-      dispatch(gonganFollowed(soundingIndex));
-    }
-  }, [dispatch, isFollowing, soundingIndex]);
-
-  const showGongan = (index: number): void => {
-    dispatch(gonganChosen(index));
-    if (index === soundingIndex) {
-      dispatch(gonganUnpinned());
-    }
-  };
 
   const addGongan = (): void => {
     if (gonganCount >= getMaxGonganCount(shape)) {
@@ -83,12 +63,7 @@ export function GonganBar({ position, onOpenSheet }: Props): ReactElement {
         </Text>
       </View>
       <View style={styles.chips}>
-        <GonganChips
-          gonganCount={gonganCount}
-          shownIndex={gonganIndex}
-          soundingIndex={soundingIndex}
-          onPress={showGongan}
-        />
+        <GonganPicker position={position} />
         <Chip label="Add gongan" text="+" onPress={addGongan} />
       </View>
       {gonganCount > 1 && (

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/PlayButton';
 import { TempoControl } from '../../components/TempoControl';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
+import { isNarrowLayout } from '../../components/tracks/trackLayout';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import type { TransportControls } from '../../context/useTransport';
@@ -19,7 +20,6 @@ import { setTempo, toggleBaseMuted } from '../../modules/editor/compositionThunk
 import { selectTracks } from '../../modules/editor/editorSelectors';
 import { gonganUnpinned } from '../../modules/editor/editorSlice';
 import { randomizeTracks } from '../../modules/editor/trackThunks';
-import { isNarrowLayout } from './composeLayout';
 import { ToolButton } from './ToolButton';
 
 interface Props {

@@ -1,7 +1,5 @@
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StepGrid } from '../../components/grid/StepGrid';
-import { colors, getInstrumentColor, radii } from '../../components/theme';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
@@ -10,17 +8,20 @@ import type { Track } from '../../modules/composition/track';
 import { selectGonganIndex } from '../../modules/editor/editorSelectors';
 import { clearStep, moveCursor } from '../../modules/editor/stepThunks';
 import { selectTuning } from '../../modules/settings/settingsSlice';
+import { StepGrid } from '../grid/StepGrid';
+import { colors, getInstrumentColor, radii } from '../theme';
 import {
   CARD_BORDER_WIDTH,
   CARD_GAP,
   CARD_PADDING,
   getScreenMargin,
   getTrackGridLayout,
-} from './composeLayout';
-import type { OpenSheet } from './composeSheet';
-import { TrackHeader } from './TrackHeader';
+} from './trackLayout';
 
 const SELECTED_BORDER_ALPHA_HEX = '70';
+
+/** Returns a row `MIN_TOUCH_SIZE` high. Memoize it, or every card renders on every edit. */
+export type RenderTrackHeader = (track: Track, name: string) => ReactElement;
 
 interface Props {
   track: Track;
@@ -28,11 +29,11 @@ interface Props {
   isAudible: boolean;
   selectedStepIndex: number | null;
   position: PlaybackPosition;
-  onOpenSheet: OpenSheet;
+  renderHeader: RenderTrackHeader;
 }
 
 export const TrackCard = memo(function Card(props: Props): ReactElement {
-  const { track, name, isAudible, selectedStepIndex, position, onOpenSheet } = props;
+  const { track, name, isAudible, selectedStepIndex, position, renderHeader } = props;
   const dispatch = useAppDispatch();
   const pane = useLayout();
   const tuning = useAppSelector(selectTuning);
@@ -63,16 +64,7 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
         },
       ]}
     >
-      <TrackHeader
-        trackId={track.id}
-        name={name}
-        instrument={track.instrument}
-        subdivision={track.subdivision}
-        volume={track.volume}
-        muted={track.muted}
-        solo={track.solo}
-        onOpenSheet={onOpenSheet}
-      />
+      {renderHeader(track, name)}
       <StepGrid
         track={track}
         trackName={name}

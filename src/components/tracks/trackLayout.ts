@@ -1,7 +1,7 @@
-import { getGridLayout, type GridLayout } from '../../components/grid/gridLayout';
-import { MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import type { Layout } from '../../context/LayoutProvider';
 import type { Subdivision } from '../../modules/composition/track';
+import { getGridLayout, type GridLayout } from '../grid/gridLayout';
+import { MIN_TOUCH_SIZE, spacing } from '../theme';
 
 const NARROW_MAX_WIDTH = 385;
 const TALL_MIN_HEIGHT = 1000;

@@ -1,20 +1,15 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { getCellOrigin } from '../../components/grid/gridLayout';
-import { Text } from '../../components/Text';
-import { colors, spacing } from '../../components/theme';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppSelector } from '../../context/store';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
-import { MAX_TRACK_COUNT } from '../../modules/composition/composition';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import { getAudibleTracks, getTrackName, type Track } from '../../modules/composition/track';
 import { selectSelection, selectTracks } from '../../modules/editor/editorSelectors';
-import { CARD_HEADER_HEIGHT, getCardHeight, getTrackGridLayout } from './composeLayout';
-import type { OpenSheet } from './composeSheet';
-import { TrackCard } from './TrackCard';
+import { getCellOrigin } from '../grid/gridLayout';
+import { spacing } from '../theme';
+import { TrackCard, type RenderTrackHeader } from './TrackCard';
+import { CARD_HEADER_HEIGHT, getCardHeight, getTrackGridLayout } from './trackLayout';
 import { useScrollToReveal, type Span } from './useScrollToReveal';
 
 /** Viewports of cards to keep mounted: the visible one, and one on each side. */
@@ -22,12 +17,14 @@ const WINDOW_SIZE = 3;
 
 interface Props {
   /** Scrolls with the tracks. */
-  header: ReactElement | null;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
   position: PlaybackPosition;
-  onOpenSheet: OpenSheet;
+  renderTrackHeader: RenderTrackHeader;
 }
 
-export function TrackList({ header, position, onOpenSheet }: Props): ReactElement {
+/** The open composition's tracks, virtualized, and scrolled to keep the selected step in view. */
+export function TrackList({ header, footer, position, renderTrackHeader }: Props): ReactElement {
   const pane = useLayout();
   const tracks = useAppSelector(selectTracks);
   const selection = useAppSelector(selectSelection);
@@ -75,24 +72,11 @@ export function TrackList({ header, position, onOpenSheet }: Props): ReactElemen
           isAudible={audibleTracks.includes(track)}
           selectedStepIndex={track === selection?.track ? selection.stepIndex : null}
           position={position}
-          onOpenSheet={onOpenSheet}
+          renderHeader={renderTrackHeader}
         />
       )}
       ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={
-        tracks.length < MAX_TRACK_COUNT ? (
-          <Button
-            size="small"
-            icon={Plus}
-            label="Add an instrument"
-            onPress={() => onOpenSheet({ kind: 'addTrack' })}
-          />
-        ) : (
-          <Text variant="caption" color={colors.secondaryText}>
-            A composition holds up to {MAX_TRACK_COUNT} tracks.
-          </Text>
-        )
-      }
+      ListFooterComponent={footer}
     />
   );
 }

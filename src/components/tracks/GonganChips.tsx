@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../components/theme';
 import { createRange } from '../../utils/arrays';
+import { Chip } from '../Chip';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 
 const ITEM_WIDTH = MIN_TOUCH_SIZE + spacing.sm - 2;
 
