@@ -16,7 +16,12 @@ async function renderSheet(draft = SKETCH) {
 }
 
 const getButton = name => screen.getByRole('button', { name });
-const pressButton = name => act(async () => void fireEvent.press(getButton(name)));
+
+/** Unlike `fireEventAsync`, it does not wait for the export that the press starts. */
+const pressButton = name =>
+  act(async () => {
+    fireEvent.press(getButton(name));
+  });
 
 /** Makes the next bounce wait, and returns its options once it has started. */
 function holdBounce(services) {

@@ -105,11 +105,8 @@ function getAsciiName(instrument: InstrumentId): string {
 }
 
 function describeShortenedNotes(noteCount: number): string {
-  return (
-    `MIDI has too few channels for this many pitches at once, so ` +
-    `${formatCount(noteCount, 'note ends', 'notes end')} early. Every note is still in tune. ` +
-    `For full lengths, export fewer tracks at a time.`
-  );
+  const outcome = formatCount(noteCount, 'note ends', 'notes end');
+  return `MIDI has too few channels, so ${outcome} early. To avoid that, mute some tracks.`;
 }
 
 /** Returns the composition once through, as a tempo track and one track per instrument. */
