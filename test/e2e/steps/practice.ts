@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Composition } from '../../../src/modules/composition/composition';
 import { pressButton } from '../fixtures';
 import type { LibraryContents } from '../../storedLibrary';
-import { chooseCompositionAction, openInCompose } from './compose';
+import { chooseTrackAction, openInCompose } from './compose';
 import { openPiece } from './piece';
 
 export async function practisePiece(page: Page, pieceName: string, partName: string) {
@@ -18,7 +18,7 @@ export async function practiseComposition(
   contents?: LibraryContents,
 ) {
   await openInCompose(page, composition, contents);
-  await chooseCompositionAction(page, 'Practise');
+  await chooseTrackAction(page, partName, 'Practise');
   await pressButton(page, `Practise ${partName}`);
 }
 
