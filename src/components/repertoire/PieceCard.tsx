@@ -6,8 +6,8 @@ import type { Piece } from '../../modules/repertoire/piece';
 import { Text } from '../Text';
 import { colors, radii, spacing } from '../theme';
 import { Touchable } from '../Touchable';
+import { MiniWheel } from '../wheel/MiniWheel';
 import { PieceBackdrop } from './PieceBackdrop';
-import { PieceWheel } from './PieceWheel';
 
 interface Props {
   piece: Piece;
@@ -17,10 +17,9 @@ interface Props {
 }
 
 export const PieceCard = memo(function Card({ piece, isTile, onPress }: Props) {
-  const tuningText = describePieceTuning(piece);
-  const details = `${piece.form.name} · ${tuningText}`;
+  const details = `${piece.form.name} · ${describePieceTuning(piece)}`;
   const touchableProps = {
-    label: `${piece.name}, ${piece.form.name}, ${tuningText}`,
+    label: (isTile ? [piece.name, piece.tagline, details] : [piece.name, details]).join(', '),
     onPress: () => onPress(piece),
   };
 
@@ -29,7 +28,7 @@ export const PieceCard = memo(function Card({ piece, isTile, onPress }: Props) {
       <Touchable {...touchableProps} style={[styles.card, styles.tile]}>
         <PieceBackdrop piece={piece} />
         <View style={styles.tileContent}>
-          <PieceWheel piece={piece} size={112} />
+          <MiniWheel cycle={piece.form.shape} size={112} />
           <Text variant="heading" style={styles.tileTitle}>
             {piece.name}
           </Text>
@@ -43,7 +42,7 @@ export const PieceCard = memo(function Card({ piece, isTile, onPress }: Props) {
   }
   return (
     <Touchable {...touchableProps} style={[styles.card, styles.row]}>
-      <PieceWheel piece={piece} size={56} />
+      <MiniWheel cycle={piece.form.shape} size={56} />
       <View style={styles.rowTexts}>
         <Text variant="strong">{piece.name}</Text>
         <Text variant="caption" color={colors.secondaryText}>
