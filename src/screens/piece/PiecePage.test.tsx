@@ -4,6 +4,9 @@ import { findPiece } from '../../modules/repertoire/pieces';
 import { selectTuning, settingsChanged } from '../../modules/settings/settingsSlice';
 import { PiecePage } from './PiecePage';
 
+// Holds the animation frames, which would otherwise move the notation between assertions.
+jest.useFakeTimers();
+
 function pressButton(name: string) {
   return fireEventAsync.press(screen.getByRole('button', { name }));
 }
