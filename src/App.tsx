@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { LibraryProvider } from './components/library/LibraryProvider';
+import { LibraryMirror } from './components/plugin/LibraryMirror';
 import { RootLayout } from './components/RootLayout';
 import { colors } from './components/theme';
 import { AppProviders } from './context/AppProviders';
@@ -20,6 +21,7 @@ export function App({ services }: { services: Services }): ReactElement {
       <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
         <RootLayout>
           <LibraryProvider>
+            <LibraryMirror />
             <AppFrame />
           </LibraryProvider>
         </RootLayout>

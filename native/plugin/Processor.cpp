@@ -178,8 +178,11 @@ void Processor::triggerNote(const MidiNoteOn& noteOn, int frameOffset) {
 /** Gives the engine the host's position if the piece follows the host in this block. */
 HostState Processor::followHost(const std::optional<HostTransport>& transport, int frameCount) {
   const SyncSettings sync = renderPrograms_.getValue()->sync;
-  const auto takeStart = takeDetector_.detectTakeStart(transport.value_or(HostTransport{}), sync,
-                                                       frameCount / sampleRate_);
+  auto takeStart = takeDetector_.detectTakeStart(transport.value_or(HostTransport{}), sync,
+                                                 frameCount / sampleRate_);
+  if (sync.isStartLocked && startBar_ != 0) {
+    takeStart.reset();
+  }
   if (takeStart) {
     startBeat_ = takeStart->beat;
     startBar_ = takeStart->bar;

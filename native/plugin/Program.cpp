@@ -19,6 +19,7 @@ std::shared_ptr<const Program> decodeProgram(std::span<const uint8_t> bytes, Sam
   const auto program = std::make_shared<Program>();
   program->sync.isEnabled = reader.readNumber<uint8_t>() != 0;
   program->sync.countInBarCount = reader.readNumber<uint8_t>();
+  program->sync.isStartLocked = reader.readNumber<uint8_t>() != 0;
   program->noteGain = reader.readNumber<float>();
   program->notePan = reader.readNumber<float>();
   for (const SampleSlot*& slot : program->slotsByNote) {

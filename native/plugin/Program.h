@@ -17,6 +17,8 @@ struct SyncSettings {
   bool isEnabled = false;
   /** The length of the count-in in a host that does not report it. */
   int countInBarCount = 0;
+  /** Whether later takes leave the start where it is, as for an overdub of another track. */
+  bool isStartLocked = false;
 };
 
 /** What an instance plays. The default is silent. See src/modules/plugin/program.ts. */

@@ -24,7 +24,8 @@ struct TestProgram {
 /** Writes the layout of src/modules/plugin/program.ts, with kMappedNote as the only note. */
 inline std::vector<uint8_t> encodeProgram(const TestProgram& program) {
   std::vector<uint8_t> bytes = {1, program.sync.isEnabled,
-                                static_cast<uint8_t>(program.sync.countInBarCount)};
+                                static_cast<uint8_t>(program.sync.countInBarCount),
+                                program.sync.isStartLocked};
   const auto appendNumber = [&](auto value) {
     const auto* first = reinterpret_cast<const uint8_t*>(&value);
     bytes.insert(bytes.end(), first, first + sizeof value);

@@ -86,6 +86,19 @@ TEST_F(TakeTest, ASecondTakeMovesTheStart) {
   host.expectImpulses({0, 0.5, 1});
 }
 
+TEST_F(TakeTest, ALockedStartStaysWhereTheFirstTakePutIt) {
+  host.loadProgram({.sync = {.isEnabled = true, .isStartLocked = true}});
+  host.startRecording(4);
+  host.renderBeats(0.5);
+  host.stopTransport();
+  host.renderBeats(0.5);
+  host.startRecording(6);
+  host.renderBeats(1.5);
+
+  host.expectImpulses({0, 1});
+  EXPECT_EQ(getStatus().startBar, 2);
+}
+
 TEST_F(TakeTest, PlaybackBeforeAnyTakeIsSilent) {
   host.startPlaying(0);
   host.renderBeats(4);
