@@ -10,6 +10,8 @@ import { Slider } from '../Slider';
 import { colors, getInstrumentColor, spacing } from '../theme';
 import { isNarrowLayout } from './trackLayout';
 
+const WIDE_SLIDER_MIN_PANE_WIDTH = 480;
+
 export interface TrackMixProps extends Pick<Track, 'instrument' | 'volume' | 'muted' | 'solo'> {
   trackId: string;
   name: string;
@@ -30,7 +32,7 @@ export function TrackMixControls(props: PropsWithChildren<TrackMixProps>): React
         style={[
           styles.slider,
           isNarrowLayout(pane) && styles.narrowSlider,
-          pane.isWide && styles.wideSlider,
+          pane.width >= WIDE_SLIDER_MIN_PANE_WIDTH && styles.wideSlider,
         ]}
       />
       {children}

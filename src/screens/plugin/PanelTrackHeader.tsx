@@ -1,0 +1,56 @@
+import KeyboardMusic from 'lucide-react-native/icons/keyboard-music';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { fonts, getInstrumentColor, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { TrackMixControls } from '../../components/tracks/TrackMixControls';
+import { usePanelDispatch, usePanelSelector } from '../../context/PanelContext';
+import type { Track } from '../../modules/composition/track';
+import { selectMidiTrack } from '../../modules/plugin/pluginSelectors';
+import { instanceSettingsChanged } from '../../modules/plugin/pluginSlice';
+
+/** One strip of the mixer. Its name gives the track the host's MIDI notes. */
+export function PanelTrackHeader({ track, name }: { track: Track; name: string }): ReactElement {
+  const dispatch = usePanelDispatch();
+  const hasMidi = usePanelSelector(state => selectMidiTrack(state)?.id === track.id);
+  const { id, instrument, volume, muted, solo } = track;
+  const color = getInstrumentColor(instrument);
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        role="radio"
+        label={`MIDI notes play ${name}`}
+        aria-checked={hasMidi}
+        onPress={() => dispatch(instanceSettingsChanged({ midiTrackId: id }))}
+        style={styles.nameButton}
+      >
+        <Text
+          variant="control"
+          color={color}
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={2}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        <View>{hasMidi && <KeyboardMusic size={16} color={color} />}</View>
+      </Touchable>
+      <TrackMixControls trackId={id} {...{ name, instrument, volume, muted, solo }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', height: MIN_TOUCH_SIZE },
+  nameButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.sm - 2,
+    paddingLeft: 2,
+  },
+  name: { flexShrink: 1, fontFamily: fonts.bold, lineHeight: 16 },
+});
