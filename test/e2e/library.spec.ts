@@ -22,7 +22,7 @@ const SKETCH = createPiece([createNotatedTrack('saron', MELODY)], { name: 'Sketc
 const WALK = createPiece([createNotatedTrack('saron', MELODY)], { name: 'Walk' }, SHORT_SHAPE);
 
 function getItem(page: Page, name: string) {
-  return page.getByRole('button', { name: `Open ${name}`, exact: true });
+  return page.getByRole('button', { name: `Open ${name},` });
 }
 
 async function showLibrary(page: Page, contents: Parameters<typeof seedLibrary>[1]) {

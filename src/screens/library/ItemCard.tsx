@@ -49,8 +49,7 @@ export function ItemCard<Item extends { id: string; name: string }>({
         onStop={actions.stopPreview}
       />
       <Touchable
-        label={`Open ${item.name}`}
-        accessibilityHint={status ? `${description}. ${status}` : description}
+        label={[`Open ${item.name}`, description, status].filter(Boolean).join(', ')}
         onPress={() => actions.open(item)}
         onLongPress={() => actions.showMenu(item)}
         style={[styles.texts, hasTiles ? styles.tileTexts : styles.rowTexts]}
