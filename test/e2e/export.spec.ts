@@ -9,7 +9,7 @@ import { readMidi, replayMidi } from '../midi/replayMidi';
 import { recordAudio, type Recording } from './audioRecorder';
 import { expect, openTab, pressButton, test } from './fixtures';
 import { addTrack, enterNotes, openInCompose } from './steps/compose';
-import { corruptRecordings, downloadExport } from './steps/export';
+import { corruptRecordings, downloadExport, startExport } from './steps/export';
 
 const DUET = createPiece(
   [
@@ -82,7 +82,7 @@ test('shares one stem per track and the base', async ({ page }) => {
 test('exports on a second try after a failure', async ({ page }) => {
   await openExportSheet(page);
   const restoreRecordings = await corruptRecordings(page);
-  await pressButton(page, 'Audio');
+  await startExport(page, 'Audio');
   await expect(page.getByText('Export failed – try again')).toBeVisible();
   await restoreRecordings();
 

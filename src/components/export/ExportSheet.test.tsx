@@ -15,7 +15,7 @@ async function renderSheet(draft = SKETCH) {
   return services;
 }
 
-const getButton = name => screen.getByRole('button', { name });
+const getButton = name => screen.getByRole('button', { name: new RegExp(`^${name}`) });
 
 /** Unlike `fireEventAsync`, it does not wait for the export that the press starts. */
 const pressButton = name =>

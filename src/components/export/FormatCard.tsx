@@ -92,8 +92,7 @@ export function FormatCard(props: Props): ReactElement {
   }
   return (
     <Touchable
-      label={title}
-      accessibilityHint={[description.contents, description.size].filter(Boolean).join(', ')}
+      label={[title, description.size, description.contents].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={onPress}
       style={[styles.card, state && (state.status === 'failed' ? styles.failed : styles.active)]}

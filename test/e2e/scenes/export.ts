@@ -4,7 +4,7 @@ import { createNotatedTrack, createPiece } from '../../factories';
 import { createLargeComposition, LONG_SHAPE } from '../../largeComposition';
 import { pressButton } from '../fixtures';
 import { openInCompose } from '../steps/compose';
-import { corruptRecordings, downloadExport } from '../steps/export';
+import { corruptRecordings, downloadExport, startExport } from '../steps/export';
 import type { Scene } from './scene';
 
 const SKETCH = createPiece(
@@ -48,7 +48,7 @@ export const exportScenes: Scene[] = [
   createExportScene('base-only', createPiece([])),
   createExportScene('nothing-audible', createPiece([], { baseMuted: true })),
   createExportScene('progress', LONGEST, async page => {
-    await pressButton(page, 'Audio');
+    await startExport(page, 'Audio');
     await page.getByText(/^[1-9]\d%$/).waitFor();
   }),
   createExportScene('shared', SKETCH, page => downloadExport(page, 'Audio')),
@@ -57,12 +57,12 @@ export const exportScenes: Scene[] = [
     await page.getByText('MIDI has too few channels').waitFor();
   }),
   createExportScene('no-space', LONGEST, async page => {
-    await pressButton(page, 'Stems');
+    await startExport(page, 'Stems');
     await page.getByText('Not enough storage to export').waitFor();
   }),
   createExportScene('failed', SKETCH, async page => {
     await corruptRecordings(page);
-    await pressButton(page, 'Audio');
+    await startExport(page, 'Audio');
     await page.getByText('Export failed – try again').waitFor();
   }),
 ];

@@ -1,14 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import type { Download, Page } from '@playwright/test';
-import { pressButton } from '../fixtures';
+
+type FormatName = 'Audio' | 'Stems' | 'MIDI';
+
+export async function startExport(page: Page, format: FormatName) {
+  await page.getByRole('button', { name: new RegExp(`^${format},`) }).click();
+}
 
 /** Exports from the open export sheet, and returns the files that reach the share sheet. */
-export async function downloadExport(page: Page, format: 'Audio' | 'Stems' | 'MIDI') {
+export async function downloadExport(page: Page, format: FormatName) {
   const downloads: Download[] = [];
   const addDownload = (download: Download) => downloads.push(download);
   page.on('download', addDownload);
   const firstDownload = page.waitForEvent('download');
-  await pressButton(page, format);
+  await startExport(page, format);
   await firstDownload;
   await page.getByText('Your export was shared.').waitFor();
   page.off('download', addDownload);
