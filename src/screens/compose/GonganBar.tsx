@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', height: MIN_TOUCH_SIZE },
   title: { marginRight: spacing.sm },
   gloss: { fontSize: 10.5, lineHeight: 13 },
-  chips: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  chips: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
   loop: { marginLeft: spacing.xs },
   loopOn: { backgroundColor: colors.accentTint },
   menu: { width: 36, marginRight: -spacing.sm },
