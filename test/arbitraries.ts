@@ -30,7 +30,7 @@ const nameArbitrary = fc
   .map(name => name.trim().replace(/ +/g, ' '))
   .filter(name => name !== '');
 
-export const customShapeArbitrary: fc.Arbitrary<CycleShape> = fc
+const customShapeArbitrary: fc.Arbitrary<CycleShape> = fc
   .record({
     id: idArbitrary,
     name: nameArbitrary,
@@ -50,7 +50,7 @@ export const customShapeArbitrary: fc.Arbitrary<CycleShape> = fc
 
 export const shapeArbitrary = fc.oneof(fc.constantFrom(...BUILTIN_SHAPES), customShapeArbitrary);
 
-export function createStepArbitrary(instrument: InstrumentId): fc.Arbitrary<Step> {
+function createStepArbitrary(instrument: InstrumentId): fc.Arbitrary<Step> {
   const isDrum = instrument === 'kendhang';
   const note = fc
     .tuple(

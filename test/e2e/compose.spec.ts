@@ -8,6 +8,7 @@ import { recordAudio } from './audioRecorder';
 import { chooseOption, expect, openTab, pressButton, test } from './fixtures';
 import {
   addTrack,
+  chooseCompositionAction,
   chooseSubdivision,
   chooseTrackAction,
   enterNotes,
@@ -249,4 +250,34 @@ test('a cycle that would take the notes past 512 beats is refused', async ({ pag
 
   await expect(page.getByText('your notes would run past 512 beats')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Beat 16, gong' })).toBeVisible();
+});
+
+test('a new composition starts at the last tempo that was set', async ({ page }) => {
+  await openInCompose(page, DUET);
+  await pressButton(page, 'Increase tempo');
+
+  await chooseCompositionAction(page, 'New composition');
+  await pressButton(page, 'Discard');
+
+  await expect(page.getByText('No tracks yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: '97 BPM' })).toBeVisible();
+});
+
+test('Load a piece opens the Library’s lists, also after Paste notation', async ({ page }) => {
+  await openTab(page, 'Compose');
+  await chooseCompositionAction(page, 'Paste notation');
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await openTab(page, 'Compose');
+
+  await pressButton(page, 'Load a piece');
+
+  await expect(page.getByText('No saved compositions')).toBeVisible();
+});
+
+test('Practise offers the composition’s tracks', async ({ page }) => {
+  await openInCompose(page, DUET);
+
+  await chooseTrackAction(page, 'Saron', 'Practise');
+
+  await expect(page.getByRole('button', { name: 'Practise Bonang barung' })).toBeVisible();
 });

@@ -3,7 +3,7 @@ import type { Thunk } from '../../utils/thunk';
 import { LANCARAN } from '../cycle/forms';
 import { createComposition, type Composition } from './composition';
 
-export const MAX_UNDO_ENTRY_COUNT = 50;
+const MAX_UNDO_ENTRY_COUNT = 50;
 
 export interface UndoEntry {
   readonly compositionSnapshot: Composition;

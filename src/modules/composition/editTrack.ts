@@ -12,7 +12,7 @@ export type TrackSettings = Pick<
   'volume' | 'muted' | 'solo' | 'octave' | 'pan' | 'articulation' | 'octaveDoubling'
 >;
 
-export function areStepsEqual(first: Step, second: Step): boolean {
+function areStepsEqual(first: Step, second: Step): boolean {
   return first?.degree === second?.degree && first?.octave === second?.octave;
 }
 
