@@ -6,12 +6,19 @@ export interface Recording {
   readonly sampleRate: number;
 }
 
-/** Runs in the page: copies whatever is connected to an audio destination into `recordedBlocks`. */
+/** Runs in the page: copies whatever is connected to an audio destination into `recordedChunks`. */
 export function installAudioRecorder() {
+  // Chunks of 32 blocks keep the messages from queueing up on a busy page.
   const processorSource = `
     registerProcessor('recorder', class extends AudioWorkletProcessor {
-      process([[left, right = left]]) {
-        if (left) this.port.postMessage(left.map((value, index) => (value + right[index]) / 2));
+      frames = new Float32Array(4096);
+      frameCount = 0;
+      process([[left = new Float32Array(128), right = left]]) {
+        left.forEach((value, index) => (this.frames[this.frameCount++] = (value + right[index]) / 2));
+        if (this.frameCount === this.frames.length) {
+          this.port.postMessage({ frames: this.frames, endFrame: currentFrame + 128 });
+          this.frameCount = 0;
+        }
         return true;
       }
     });`;
@@ -21,11 +28,13 @@ export function installAudioRecorder() {
     const url = URL.createObjectURL(new Blob([processorSource], { type: 'text/javascript' }));
     await source.context.audioWorklet.addModule(url);
     const recorder = new AudioWorkletNode(source.context, 'recorder', { numberOfOutputs: 0 });
-    recorder.port.onmessage = event => window.recordedBlocks?.push(event.data);
-    window.recordedSampleRate = source.context.sampleRate;
+    recorder.port.onmessage = event => window.recordedChunks?.push(event.data);
     connect.call(source, recorder);
+    window.recordedContext = source.context;
   }
 
+  window.getCurrentFrame = () =>
+    window.recordedContext.currentTime * window.recordedContext.sampleRate;
   AudioNode.prototype.connect = function (destination, ...rest) {
     if (destination instanceof AudioDestinationNode) {
       attachRecorder(this);
@@ -35,28 +44,32 @@ export function installAudioRecorder() {
 }
 
 /**
- * Records the app's live output from just before `action` until `seconds` of audio after it. The
- * page must have been tapped once by then, or its audio is still suspended.
+ * Records the app's live output from just before `action` until `seconds` after it, by the audio
+ * clock. The page must have been tapped once by then, or its audio is still suspended.
  */
 export async function recordAudio(
   page: Page,
   seconds: number,
   action: () => Promise<unknown> = async () => {},
 ): Promise<Recording> {
-  await page.evaluate(() => (window.recordedBlocks = []));
-  await action();
-  const startBlockCount = await page.evaluate(() => window.recordedBlocks.length);
-  await page.waitForFunction(
-    ([blockCount, duration]) =>
-      (window.recordedBlocks.length - blockCount) * 128 >= duration * window.recordedSampleRate,
-    [startBlockCount, seconds],
-  );
-
-  const { base64, sampleRate } = await page.evaluate(async () => {
-    const bytes = new Uint8Array(await new Blob(window.recordedBlocks).arrayBuffer());
-    window.recordedBlocks = undefined;
-    return { base64: bytes.toBase64(), sampleRate: window.recordedSampleRate };
+  await page.waitForFunction(() => window.recordedContext);
+  const [startFrame, sampleRate] = await page.evaluate(() => {
+    window.recordedChunks = [];
+    return [window.getCurrentFrame(), window.recordedContext.sampleRate];
   });
-  const { buffer } = new Uint8Array(Buffer.from(base64, 'base64'));
-  return { frames: new Float32Array(buffer), sampleRate };
+  await action();
+  const endFrame = (await page.evaluate(() => window.getCurrentFrame())) + seconds * sampleRate;
+  await page.waitForFunction(frame => window.recordedChunks.at(-1)?.endFrame >= frame, endFrame);
+
+  const [base64, firstFrame] = await page.evaluate(async () => {
+    const chunks = window.recordedChunks;
+    window.recordedChunks = undefined;
+    const buffer = await new Blob(chunks.map(chunk => chunk.frames)).arrayBuffer();
+    return [new Uint8Array(buffer).toBase64(), chunks[0].endFrame - chunks[0].frames.length];
+  });
+  const frames = new Float32Array(new Uint8Array(Buffer.from(base64, 'base64')).buffer);
+  return {
+    frames: frames.subarray(Math.max(0, startFrame - firstFrame), endFrame - firstFrame),
+    sampleRate,
+  };
 }
