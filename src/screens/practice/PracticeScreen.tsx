@@ -7,6 +7,7 @@ import { MeasuredArea } from '../../components/instruments/MeasuredArea';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../components/theme';
 import { useBackButton } from '../../components/useBackButton';
+import { CycleWheel } from '../../components/wheel/CycleWheel';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch } from '../../context/store';
 import { practiceClosed } from '../../modules/practice/practiceSlice';
@@ -18,6 +19,7 @@ import { SessionTitle } from './SessionTitle';
 import { usePractice } from './usePractice';
 
 const TITLE_ON_TOP_MIN_HEIGHT = 640;
+const WHEEL_MIN_HEIGHT = 1000;
 
 export function PracticeScreen({ session }: { session: PracticeSession }): ReactElement {
   const dispatch = useAppDispatch();
@@ -30,8 +32,9 @@ export function PracticeScreen({ session }: { session: PracticeSession }): React
 
   const hasColumns = isShort && isWide;
   const hasCardRow = isLarge && width > height * 0.8;
+  const hasWheel = !hasCardRow && height >= WHEEL_MIN_HEIGHT;
   // The instrument's height is fixed, so that a result never moves the keys.
-  const instrumentHeight = Math.min(height * (isLarge ? 0.43 : 0.26), width * 0.66);
+  const instrumentHeight = Math.min(height * (hasCardRow ? 0.43 : 0.27), width * 0.66);
   const isTitleInPanel = height < TITLE_ON_TOP_MIN_HEIGHT;
   return (
     <Screen title={<BackButton destination="Play" onPress={closePractice} />}>
@@ -59,7 +62,22 @@ export function PracticeScreen({ session }: { session: PracticeSession }): React
           contentContainerStyle={styles.panel}
         >
           {isTitleInPanel && <SessionTitle session={session} />}
-          <View style={[styles.cards, hasCardRow && styles.row]}>
+          {hasWheel && (
+            <MeasuredArea style={styles.wheelArea}>
+              {size => (
+                <View style={styles.wheel}>
+                  <CycleWheel
+                    cycle={session.shape}
+                    size={Math.min(size.width, size.height)}
+                    position={timeline}
+                  />
+                </View>
+              )}
+            </MeasuredArea>
+          )}
+          <View
+            style={[styles.cards, hasCardRow && styles.row, hasWheel && styles.cardsUnderWheel]}
+          >
             <PracticeControls
               session={session}
               transport={transport}
@@ -81,5 +99,8 @@ const styles = StyleSheet.create({
   stageColumn: { flex: 1, paddingBottom: spacing.sm },
   panelColumn: { flexGrow: 0, flexBasis: '38%', minWidth: 290 },
   panel: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.sm },
+  wheelArea: { minHeight: 200, marginVertical: spacing.sm },
+  wheel: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  cardsUnderWheel: { flexGrow: 0, minHeight: 340 },
   cards: { flexGrow: 1, gap: spacing.sm },
 });
