@@ -13,7 +13,7 @@ import {
 const TEMPOS = [60, 80, 100, 120, 140, 160, 200];
 const NOTE_ON_STATUS = 0x90;
 const KEY_VELOCITY = 110;
-const NOTES_BY_KEY_NAME = { D5: 74, E5: 76, F5: 77, A5: 81, B5: 83 };
+const NOTES_BY_KEY_NAME = { D5: 74, E5: 76, G5: 79, A5: 81, B5: 83 };
 
 const KIND_LABELS: Record<HostKind, string> = {
   movingFirst: 'Moves, then records',

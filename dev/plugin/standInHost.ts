@@ -80,7 +80,7 @@ export async function createStandInHost(
         documentText = new TextDecoder().decode(event.documentBytes);
         return;
       case 'instrumentsRequested':
-        return void loadRequested(event.instruments);
+        return loadRequested(event.instruments);
     }
   };
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { useShowMessage } from '../../context/MessageProvider';
 import { usePanelDispatch, usePanelSelector, usePanelServices } from '../../context/PanelContext';
 import { selectComposition, selectIsEdited } from '../../modules/composition/compositionSlice';
 import type { CompositionWithShape } from '../../modules/library/schemas';
@@ -15,13 +15,13 @@ import { CompositionList } from './CompositionList';
 export function CompositionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { instance, sharedContainer } = usePanelServices();
   const dispatch = usePanelDispatch();
-  const showMessage = useShowMessage();
   const tuning = usePanelSelector(selectTuning);
   const openName = usePanelSelector(state => selectComposition(state).name);
   const isEdited = usePanelSelector(
     state => state.plugin.content === 'composition' && selectIsEdited(state),
   );
   const [replacement, setReplacement] = useState<CompositionWithShape | null>(null);
+  const [hasReadFailed, setHasReadFailed] = useState(false);
 
   const openRecord = (record: CompositionWithShape): void => {
     instance.stopPreview();
@@ -32,14 +32,25 @@ export function CompositionSheet({ onClose }: { onClose: () => void }): ReactEle
 
   return (
     <>
-      <Sheet title="Compositions" onClose={onClose}>
+      <Sheet
+        title="Compositions"
+        onClose={onClose}
+        footer={
+          hasReadFailed && (
+            <Notice
+              tone="error"
+              text="That composition could not be read. Open Laras once, then try again."
+            />
+          )
+        }
+      >
         <CompositionList
           onChoosePiece={piece =>
             chooseRecord({ composition: arrangePiece(piece, tuning), cycleShape: piece.form.shape })
           }
           onChooseSaved={id =>
             readMirroredComposition(sharedContainer, id).then(chooseRecord, () =>
-              showMessage('This composition could not be read. Save it again in Laras.'),
+              setHasReadFailed(true),
             )
           }
         />
