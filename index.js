@@ -2,10 +2,12 @@ import { AppRegistry, Platform } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import NativeAudioEngine from './src/modules/platform/NativeAudioEngine';
+import NativePlugin from './src/modules/platform/NativePlugin';
 import { createPhoneAudioEngine } from './src/modules/platform/phoneAudioEngine';
 import { phoneDocumentPicker } from './src/modules/platform/phoneDocumentPicker';
 import { phoneFileService } from './src/modules/platform/phoneFileService';
 import { phoneHaptics } from './src/modules/platform/phoneHaptics';
+import { createPhoneSharedContainer } from './src/modules/platform/phoneSharedContainer';
 import { createPhoneShareService } from './src/modules/platform/phoneShareService';
 import { phoneStorage } from './src/modules/platform/phoneStorage';
 
@@ -17,6 +19,7 @@ const services = {
   share: createPhoneShareService(Platform.OS),
   documentPicker: phoneDocumentPicker,
   haptics: phoneHaptics,
+  sharedContainer: createPhoneSharedContainer(Platform.OS, NativePlugin),
 };
 
 function PhoneApp() {

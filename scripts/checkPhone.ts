@@ -5,15 +5,27 @@ import {
   checkAndroidResources,
   checkAndroidSources,
 } from './phone/checkAndroidProject';
-import { checkBundle } from './phone/checkBundles';
-import { checkIosBackup, checkIosResources, checkXcodeProject } from './phone/checkIosProject';
+import { checkAppBundle, checkPanelBundle } from './phone/checkBundles';
+import {
+  checkIosBackup,
+  checkIosResources,
+  checkPodSources,
+  checkXcodeProject,
+} from './phone/checkIosProject';
 import {
   checkAutolinking,
   checkCodegen,
   checkJniNames,
+  compileAndroidAutolinking,
   compileObjectiveCpp,
   compileTurboModules,
 } from './phone/checkNativeModule';
+import {
+  checkAapFlavor,
+  checkAppGroup,
+  checkAudioUnitExtension,
+  checkPanelEntry,
+} from './phone/checkPluginTargets';
 import { parseBuildScripts, parseKotlinAndSwift, parseXmlFiles } from './phone/checkSyntax';
 import { OUTPUT_DIRECTORY } from './phone/checkTools';
 
@@ -22,18 +34,27 @@ const CHECKS: Record<string, () => void> = {
   'Gradle, CocoaPods and shell scripts parse': parseBuildScripts,
   'XML files and property lists parse': parseXmlFiles,
   'Xcode project names every source': checkXcodeProject,
+  'Podspec names every source': checkPodSources,
   'iOS images and fonts exist': checkIosResources,
   'iOS backups include the library': checkIosBackup,
   'Android build names every source': checkAndroidSources,
   'Android resources exist': checkAndroidResources,
-  'Android release asks only for VIBRATE': checkAndroidPermissions,
+  'Standard Android release asks only for VIBRATE': checkAndroidPermissions,
+  'iOS app embeds the AUv3 extension': checkAudioUnitExtension,
+  'Both iOS targets have the App Group': checkAppGroup,
+  'Only the plugin flavor has AAP': checkAapFlavor,
+  'Both plug-in targets load the panel': checkPanelEntry,
   'JNI names agree': checkJniNames,
   'Autolinking resolves every native library': checkAutolinking,
-  'Codegen registers the TurboModule': checkCodegen,
-  'TurboModule compiles against React Native': compileTurboModules,
+  'Codegen registers the TurboModules on iOS': checkCodegen,
+  'Autolinking constructs the audio TurboModule on Android': compileAndroidAutolinking,
+  'TurboModules compile against React Native': compileTurboModules,
   'Objective-C++ compiles against stubs': compileObjectiveCpp,
-  'iOS bundle compiles, without preview code': () => checkBundle('ios', 'index.js'),
-  'Android bundle compiles, without preview code': () => checkBundle('android', 'index.js'),
+  'iOS bundle compiles, without preview code': () => checkAppBundle('ios'),
+  'Android bundle compiles, without preview code': () => checkAppBundle('android'),
+  'iOS panel bundle compiles, without preview or app-only code': () => checkPanelBundle('ios'),
+  'Android panel bundle compiles, without preview or app-only code': () =>
+    checkPanelBundle('android'),
 };
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });

@@ -4,7 +4,6 @@ import path from 'node:path';
 import { assertFileExists, findMatches, listFiles, readText } from './checkTools';
 
 const GRADLE_PATH = 'android/app/build.gradle';
-const CMAKE_PATH = 'android/app/src/main/jni/CMakeLists.txt';
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 /** Returns each resource as `type/name`. */
@@ -32,8 +31,8 @@ export function checkAndroidResources(): void {
 }
 
 export function checkAndroidSources(): void {
-  const manifestPaths = listFiles('android/*AndroidManifest.xml');
-  for (const className of findMatches(manifestPaths, /android:name="\.([\w.]+)"/g)) {
+  const classNamePattern = /"(?:app\.laras)?\.([a-z.]*[A-Z]\w+)"/g;
+  for (const className of findMatches(listFiles('android/*.xml'), classNamePattern)) {
     listFiles(`android/*/java/app/laras/${className.replaceAll('.', '/')}.kt`);
   }
   for (const cmakePath of findMatches([GRADLE_PATH], /path "(.+)"/g)) {
@@ -43,14 +42,14 @@ export function checkAndroidSources(): void {
     assertFileExists(`scripts/${scriptName}.ts`, GRADLE_PATH);
   }
 
-  const compiledPaths = findMatches([CMAKE_PATH], /([\w${}/]+\.cpp)\)?$/gm).map(sourcePath =>
-    sourcePath.startsWith('${native_directory}')
-      ? sourcePath.replace('${native_directory}', 'native')
-      : path.join(path.dirname(CMAKE_PATH), sourcePath),
+  const compiledPaths = listFiles('*android/*CMakeLists.txt').flatMap(cmakePath =>
+    findMatches([cmakePath], /([\w./]+\.cpp)\)?$/gm).map(sourcePath =>
+      path.join(path.dirname(cmakePath), sourcePath),
+    ),
   );
   assert.deepEqual(
     new Set(compiledPaths),
-    new Set(listFiles('android/*.cpp', 'native/*/turboModule/*.cpp')),
+    new Set(listFiles('*android/*.cpp', 'native/*/turboModule/*.cpp')),
   );
 }
 

@@ -5,9 +5,25 @@ import { OUTPUT_DIRECTORY, REACT_NATIVE_CLI, readText, runCommand } from './chec
 const HERMES_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY}/hermesc`;
 const PREVIEW_ONLY_SOURCE = /^(dev|test|scripts|node_modules\/(react-native-web|react-dom))\//;
+const APP_ONLY_SOURCES = [
+  /^node_modules\/(@react-navigation|@react-native-(async-storage|documents))\//,
+  /^node_modules\/react-native-(screens|share|haptic-feedback)\//,
+  /^src\/screens\/navigation\//,
+  /^src\/modules\/platform\/NativeAudioEngine\.ts$/,
+];
+
+type Platform = 'ios' | 'android';
+
+export function checkAppBundle(platform: Platform): void {
+  checkBundle(platform, 'index.js', [PREVIEW_ONLY_SOURCE]);
+}
+
+export function checkPanelBundle(platform: Platform): void {
+  checkBundle(platform, 'index.plugin.js', [PREVIEW_ONLY_SOURCE, ...APP_ONLY_SOURCES]);
+}
 
 /** Builds the release bundle of `entryFile` with Metro, and compiles it to Hermes bytecode. */
-export function checkBundle(platform: 'ios' | 'android', entryFile: string): void {
+function checkBundle(platform: Platform, entryFile: string, excludedSources: RegExp[]): void {
   const bundlePath = `${OUTPUT_DIRECTORY}/${path.parse(entryFile).name}.${platform}.bundle`;
   const sourceMapPath = `${bundlePath}.map`;
   runCommand(process.execPath, [
@@ -25,7 +41,7 @@ export function checkBundle(platform: 'ios' | 'android', entryFile: string): voi
   const sourcePaths = sources.map(source => path.relative('.', source));
   assert(sourcePaths.includes(entryFile), `${sourceMapPath} does not list ${entryFile}`);
   assert.deepEqual(
-    sourcePaths.filter(sourcePath => PREVIEW_ONLY_SOURCE.test(sourcePath)),
+    sourcePaths.filter(sourcePath => excludedSources.some(pattern => pattern.test(sourcePath))),
     [],
   );
 

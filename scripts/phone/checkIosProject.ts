@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
-import { PBXFileReference, PBXSourcesBuildPhase, XcodeProject } from '@bacons/xcode';
+import { PBXFileReference, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
 import { assertFileExists, findMatches, listFiles, readText, runCommand } from './checkTools';
 
-const PROJECT_PATH = 'ios/Laras.xcodeproj/project.pbxproj';
+export const PROJECT_PATH = 'ios/Laras.xcodeproj/project.pbxproj';
 const INFO_PLIST_PATH = 'ios/Laras/Info.plist';
 const ASSET_CATALOG = 'ios/Laras/Images.xcassets';
 
@@ -23,24 +23,38 @@ export function checkXcodeProject(): void {
     .filter(filePath => !filePath.startsWith('ios/Pods/'))
     .forEach(filePath => assertFileExists(filePath, PROJECT_PATH));
 
-  const compiledPaths = objects
-    .filter(object => PBXSourcesBuildPhase.is(object))
-    .flatMap(phase => phase.props.files.map(buildFile => buildFile.props.fileRef))
-    .filter(file => PBXFileReference.is(file))
-    .map(getRepositoryPath);
-  for (const filePath of listFiles('ios/*.swift', 'ios/*.mm', 'native/*/turboModule/*.cpp')) {
-    assert(compiledPaths.includes(filePath), `No Xcode target compiles ${filePath}`);
+  for (const target of objects.filter(object => PBXNativeTarget.is(object))) {
+    const compiledPaths = target
+      .getSourcesBuildPhase()
+      .props.files.map(buildFile => buildFile.props.fileRef)
+      .filter(file => PBXFileReference.is(file))
+      .map(getRepositoryPath);
+    const sourcePaths = listFiles(`ios/${target.props.name}/`, 'ios/Shared/').filter(filePath =>
+      /\.(swift|mm)$/.test(filePath),
+    );
+    assert.deepEqual(new Set(compiledPaths), new Set(sourcePaths));
   }
 
+  const settingPattern = /(?:INFOPLIST_FILE|ENTITLEMENTS|BRIDGING_HEADER) = (.+);/g;
+  for (const filePath of findMatches([PROJECT_PATH], settingPattern)) {
+    assertFileExists(`ios/${filePath}`, PROJECT_PATH);
+  }
   for (const scriptPath of findMatches([PROJECT_PATH], /\$SRCROOT\/([\w/.-]+)/g)) {
     assertFileExists(`ios/${scriptPath}`, PROJECT_PATH);
   }
   for (const scriptPath of findMatches(listFiles('ios/*.sh'), /(scripts\/\S+\.ts)/g)) {
     assertFileExists(scriptPath, 'An Xcode build phase');
   }
-  for (const sourceGlob of findMatches(listFiles('native/*.podspec'), /'([\w/]+\/\*\.cpp)'/g)) {
-    listFiles(`:(glob)native/${sourceGlob}`);
-  }
+}
+
+export function checkPodSources(): void {
+  const podPaths = findMatches(listFiles('native/*.podspec'), /'([\w/]+\/\*\.\w+)'/g).flatMap(
+    sourceGlob => listFiles(`:(glob)native/${sourceGlob}`),
+  );
+  const sourcePaths = listFiles('native/*.cpp', 'native/*.mm').filter(
+    filePath => !/\/(android|bench|tests|wasm)\//.test(filePath),
+  );
+  assert.deepEqual(new Set(podPaths), new Set(sourcePaths));
 }
 
 export function checkIosResources(): void {

@@ -33,12 +33,12 @@ function parseSources(language: 'kotlin' | 'swift', pathspec: string): void {
 }
 
 export function parseKotlinAndSwift(): void {
-  parseSources('kotlin', 'android/*.kt');
+  parseSources('kotlin', '*.kt');
   parseSources('swift', 'ios/*.swift');
 }
 
 export function parseBuildScripts(): void {
-  runCommand('groovy', ['-e', GROOVY_PARSE_SCRIPT, ...listFiles('android/*.gradle')]);
+  runCommand('groovy', ['-e', GROOVY_PARSE_SCRIPT, ...listFiles('*.gradle')]);
   listFiles('ios/Podfile', '*.podspec').forEach(filePath => runCommand('ruby', ['-c', filePath]));
   listFiles('ios/*.sh').forEach(filePath => runCommand('bash', ['-n', filePath]));
 }

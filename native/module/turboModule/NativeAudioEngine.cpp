@@ -2,18 +2,12 @@
 
 #include <utility>
 
+#include "JsiValues.h"
+
 namespace facebook::react {
 namespace {
 
 using WeakService = std::weak_ptr<laras::AudioService>;
-
-jsi::Object convertClock(jsi::Runtime& runtime, const laras::PlaybackClock& clock) {
-  jsi::Object object(runtime);
-  object.setProperty(runtime, "isPlaying", clock.isPlaying);
-  object.setProperty(runtime, "positionBeats", clock.positionBeats);
-  object.setProperty(runtime, "elapsedBeats", clock.elapsedBeats);
-  return object;
-}
 
 std::optional<NativeBounceFailure> convertBounceResult(const laras::FileBounceResult& result) {
   using Code = laras::FileBounceResult::Code;
@@ -133,12 +127,8 @@ void NativeAudioEngine::cancelBounce(jsi::Runtime&, int bounceId) {
 
 std::shared_ptr<const laras::Schedule> NativeAudioEngine::decodeSchedule(
     jsi::Runtime& runtime, const jsi::Object& schedule) {
-  if (!schedule.isArrayBuffer(runtime)) {
-    throw jsi::JSError(runtime, "schedule must be an ArrayBuffer");
-  }
-  jsi::ArrayBuffer buffer = schedule.getArrayBuffer(runtime);
   auto decodedSchedule =
-      laras::decodeSchedule({buffer.data(runtime), buffer.size(runtime)}, service_->getBank());
+      laras::decodeSchedule(getArrayBufferBytes(runtime, schedule), service_->getBank());
   if (!decodedSchedule) {
     throw jsi::JSError(runtime, "schedule is malformed or holds a value out of range");
   }

@@ -1,19 +1,7 @@
 #pragma once
 
+#import <AudioToolbox/AudioToolbox.h>
 #import <Foundation/Foundation.h>
-
-typedef int OSStatus;
-enum { noErr };
-
-struct AudioTimeStamp;
-
-struct AudioBuffer {
-  void* mData;
-};
-
-struct AudioBufferList {
-  AudioBuffer mBuffers[1];
-};
 
 typedef unsigned int AVAudioFrameCount;
 

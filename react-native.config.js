@@ -1,0 +1,7 @@
+const path = require('node:path');
+
+module.exports = {
+  dependencies: {
+    'laras-native': { root: path.join(__dirname, 'native') },
+  },
+};
