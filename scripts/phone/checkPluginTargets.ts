@@ -27,7 +27,7 @@ export function checkAudioUnitExtension(): void {
   const embeddedProducts = app.props.buildPhases
     .filter(phase => PBXCopyFilesBuildPhase.is(phase))
     .filter(phase => phase.props.dstSubfolderSpec === PLUGINS_SUBFOLDER_SPEC)
-    .flatMap(phase => phase.props.files.map(buildFile => buildFile.props.fileRef.uuid));
+    .flatMap(phase => phase.props.files.map(buildFile => buildFile.props.fileRef?.uuid));
   assert.deepEqual(embeddedProducts, [extension.props.productReference?.uuid]);
   assert(app.props.dependencies.some(dependency => dependency.props.target === extension));
   assertIncludes('ios/Podfile', `target '${extension.props.name}'`);
