@@ -1,10 +1,9 @@
 import KeyboardMusic from 'lucide-react-native/icons/keyboard-music';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { fonts, getInstrumentColor, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { getInstrumentColor, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import { TrackMixControls } from '../../components/tracks/TrackMixControls';
+import { TrackNameButton } from '../../components/tracks/TrackNameButton';
 import { usePanelDispatch, usePanelSelector } from '../../context/PanelContext';
 import type { Track } from '../../modules/composition/track';
 import { selectMidiTrack } from '../../modules/plugin/pluginSelectors';
@@ -19,24 +18,15 @@ export function PanelTrackHeader({ track, name }: { track: Track; name: string }
 
   return (
     <View style={styles.header}>
-      <Touchable
+      <TrackNameButton
         role="radio"
         label={`MIDI notes play ${name}`}
         aria-checked={hasMidi}
         onPress={() => dispatch(instanceSettingsChanged({ midiTrackId: id }))}
-        style={styles.nameButton}
-      >
-        <Text
-          variant="control"
-          color={color}
-          maxFontSizeMultiplier={1.2}
-          numberOfLines={2}
-          style={styles.name}
-        >
-          {name}
-        </Text>
-        <View>{hasMidi && <KeyboardMusic size={16} color={color} />}</View>
-      </Touchable>
+        name={name}
+        instrument={instrument}
+        accessory={hasMidi && <KeyboardMusic size={16} color={color} style={styles.midiIcon} />}
+      />
       <TrackMixControls trackId={id} {...{ name, instrument, volume, muted, solo }} />
     </View>
   );
@@ -44,13 +34,5 @@ export function PanelTrackHeader({ track, name }: { track: Track; name: string }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', height: MIN_TOUCH_SIZE },
-  nameButton: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'stretch',
-    gap: spacing.sm - 2,
-    paddingLeft: 2,
-  },
-  name: { flexShrink: 1, fontFamily: fonts.bold, lineHeight: 16 },
+  midiIcon: { marginLeft: spacing.xs },
 });
