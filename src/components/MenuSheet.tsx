@@ -20,7 +20,7 @@ export function MenuRow({ item }: { item: MenuItem }): ReactElement {
   return (
     <Touchable
       label={label}
-      accessibilityHint={description}
+      description={description}
       onPress={onPress}
       disabled={disabled}
       style={styles.row}

@@ -26,7 +26,7 @@ export function SwitchRow({ label, description, isOn, onChange, disabled }: Prop
     <Touchable
       role="switch"
       label={label}
-      accessibilityHint={description}
+      description={description}
       aria-checked={isOn}
       disabled={disabled}
       onPress={() => onChange(!isOn)}

@@ -10,15 +10,23 @@ import {
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
+  /** The control's second line of text, which a screen reader says after the label. */
+  description?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every tappable control: labelled, with pressed and disabled looks. */
-export function Touchable({ label, style, disabled, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  label,
+  description,
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={description ? `${label}, ${description}` : label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

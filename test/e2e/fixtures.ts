@@ -27,14 +27,19 @@ export const test = base.extend({
 
 export { expect };
 
+/** Matches a control's label, with or without the description that follows it. */
+export function matchLabel(label: string) {
+  return new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}($|, )`);
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
 export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
+  await page.getByRole('button', { name: matchLabel(name) }).click();
 }
 
 export async function chooseOption(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).click();
+  await page.getByRole('radio', { name: matchLabel(name) }).click();
 }

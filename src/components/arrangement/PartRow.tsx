@@ -20,7 +20,7 @@ export function PartRow({ instrument, description, isSelected, onToggle }: Props
     <Touchable
       role="checkbox"
       label={name}
-      accessibilityHint={description}
+      description={description}
       aria-checked={isSelected}
       onPress={onToggle}
       style={styles.row}

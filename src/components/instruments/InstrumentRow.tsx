@@ -19,6 +19,7 @@ export function InstrumentRow({ instrument, name, isSelected, ...props }: Props)
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
+      description={INSTRUMENTS[instrument].role}
       aria-checked={isSelected}
       style={[styles.row, isSelected && styles.selectedRow]}
       {...props}

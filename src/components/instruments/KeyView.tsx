@@ -85,12 +85,6 @@ export const KeyView = memo(function KeyOverlay(props: Props) {
   };
   return (
     <View
-      accessible
-      role="button"
-      aria-label={getKeyLabel(layout.instrument, note)}
-      aria-disabled={!sample}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={() => onActivate(keyIndex)}
       style={[
         styles.key,
         { left: bounds.x, top: bounds.y, width: bounds.width, height: bounds.height },
@@ -98,9 +92,18 @@ export const KeyView = memo(function KeyOverlay(props: Props) {
     >
       {sample && <Animated.View style={[styles.glow, frame, glowStyle]} />}
       {sample && cue && <CueLights sampleId={sample.id} cue={cue} frame={frame} />}
-      <View style={styles.label}>
+      <View aria-hidden style={styles.label}>
         <KeyLabel layout={layout} placedKey={placedKey} />
       </View>
+      <View
+        accessible
+        role="button"
+        aria-label={getKeyLabel(layout.instrument, note)}
+        aria-disabled={!sample}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={() => onActivate(keyIndex)}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 });

@@ -31,7 +31,7 @@ export function InstrumentSheet({
     <Touchable
       key={instrument}
       label={INSTRUMENTS[instrument].name}
-      accessibilityHint={INSTRUMENTS[instrument].role}
+      description={INSTRUMENTS[instrument].role}
       accessibilityState={{ selected: instrument === currentInstrument }}
       onPress={() => {
         onClose();

@@ -22,7 +22,7 @@ export function StyleCard({ name, technique, isSelected, onPress }: Props): Reac
     <Touchable
       role="radio"
       label={name}
-      accessibilityHint={TECHNIQUE_EXPLANATIONS[technique]}
+      description={TECHNIQUE_EXPLANATIONS[technique]}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Composition } from '../../../src/modules/composition/composition';
 import type { LibraryContents } from '../../storedLibrary';
-import { openTab, pressButton } from '../fixtures';
+import { matchLabel, openTab, pressButton } from '../fixtures';
 import { seedLibrary } from './library';
 
 /** Restarts the app with `draft` open in Compose. */
@@ -45,7 +45,7 @@ export async function readSteps(page: Page, trackName: string) {
 }
 
 export async function toggleSwitch(page: Page, name: string) {
-  await page.getByRole('switch', { name, exact: true }).click();
+  await page.getByRole('switch', { name: matchLabel(name) }).click();
 }
 
 export async function chooseSubdivision(page: Page, trackName: string, subdivision: number) {
