@@ -1,7 +1,26 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './scripts/browser';
 
-const port = Number(process.env.LARAS_E2E_PORT ?? 5180);
+const developmentPort = Number(process.env.LARAS_E2E_PORT ?? 5180);
+const releasePort = developmentPort + 100;
+
+function createServer(
+  command: string,
+  port: number,
+): { command: string; url: string; reuseExistingServer: boolean; timeout: number } {
+  const url = `http://127.0.0.1:${port}`;
+  return {
+    command: `${command} ${port}`,
+    url,
+    reuseExistingServer: !process.env.CI,
+    timeout: 900_000,
+  };
+}
+
+// Behaviour is tested on `npm run dev`, where React reports mistakes to the console. The many
+// scenes use a release build, which loads several times faster.
+const developmentServer = createServer('npm run dev -- --port', developmentPort);
+export const releaseServer = createServer('npx tsx scripts/serveReleasePreview.ts', releasePort);
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -12,16 +31,23 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getChromiumOptions(),
   },
-  webServer: {
-    command: `npm run dev -- --port ${port}`,
-    url: `http://127.0.0.1:${port}`,
-    reuseExistingServer: !process.env.CI,
-    timeout: 900_000,
-  },
+  projects: [
+    {
+      name: 'behaviour',
+      testIgnore: 'accessibility.spec.ts',
+      use: { baseURL: developmentServer.url },
+    },
+    {
+      name: 'accessibility',
+      testMatch: 'accessibility.spec.ts',
+      use: { baseURL: releaseServer.url },
+    },
+  ],
+  webServer: [developmentServer, releaseServer],
 });

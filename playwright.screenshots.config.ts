@@ -1,8 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import baseConfig from './playwright.config';
+import baseConfig, { releaseServer } from './playwright.config';
 
-export default defineConfig(baseConfig, {
+export default defineConfig({
+  ...baseConfig,
   testDir: 'test/screenshots',
   fullyParallel: true,
-  use: { deviceScaleFactor: 2 },
+  projects: [{ use: { baseURL: releaseServer.url, deviceScaleFactor: 1.5 } }],
+  webServer: releaseServer,
 });

@@ -40,6 +40,11 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
+  build: {
+    rolldownOptions: {
+      input: ['index.html', 'plugin.html'].map(page => path.join(PROJECT_DIRECTORY, 'dev', page)),
+    },
+  },
   server: { host: '127.0.0.1' },
   preview: { host: '127.0.0.1' },
 }));

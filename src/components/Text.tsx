@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { getFontScalingProps } from './fontScaling';
 import { colors, textStyles } from './theme';
 
 interface Props extends TextProps {
@@ -15,7 +16,7 @@ export function Text({
 }: Props): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      {...getFontScalingProps()}
       {...props}
       style={[textStyles[variant], { color }, style]}
     />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { getFontScalingProps } from './fontScaling';
 import { Text } from './Text';
 import { colors, fonts, radii, spacing } from './theme';
 
@@ -24,7 +25,7 @@ export function TextField({ label, isLabelHidden, error, style, ...props }: Prop
         keyboardAppearance="dark"
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.accent}
-        maxFontSizeMultiplier={2}
+        {...getFontScalingProps()}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, isFocused && styles.focused, error ? styles.invalid : null, style]}

@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { PROJECT_DIRECTORY } from '../../bank/paths';
-import { prepareAssets } from '../../prepareAssets';
+import { PROJECT_DIRECTORY } from './bank/paths';
+import { prepareAssets } from './prepareAssets';
 
 export interface ReleasePreview {
   readonly url: string;
@@ -8,7 +8,7 @@ export interface ReleasePreview {
 }
 
 /** Builds and serves the preview with production React, as a release build of the app has. */
-export async function serveReleasePreview(): Promise<ReleasePreview> {
+export async function serveReleasePreview(port?: number): Promise<ReleasePreview> {
   await prepareAssets();
   const { build, preview } = await import('vite');
   const config = {
@@ -17,6 +17,6 @@ export async function serveReleasePreview(): Promise<ReleasePreview> {
     build: { outDir: path.join(PROJECT_DIRECTORY, 'build/preview'), emptyOutDir: true },
   };
   await build(config);
-  const server = await preview(config);
+  const server = await preview({ ...config, preview: { port, strictPort: port !== undefined } });
   return { url: server.resolvedUrls!.local[0], close: () => server.close() };
 }

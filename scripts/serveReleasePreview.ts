@@ -1,0 +1,3 @@
+import { serveReleasePreview } from './releasePreview';
+
+void serveReleasePreview(Number(process.argv[2]));
