@@ -9,7 +9,7 @@ import type { MemoryFileService } from './memoryFileService';
 /** Chromium drops downloads that start in too quick a succession. */
 const DOWNLOAD_INTERVAL_MS = 150;
 
-export const browserStorage: KeyValueStorage = {
+const browserStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),

@@ -1,4 +1,4 @@
-import { test } from '../e2e/fixtures';
+import { expect, test } from '../e2e/fixtures';
 import { loadScenes } from '../e2e/scenes/loadScenes';
 
 const VIEWPORTS = [
@@ -20,6 +20,9 @@ for (const viewport of VIEWPORTS) {
     for (const scene of loadScenes()) {
       test(scene.name, async ({ page }) => {
         await scene.setUp(page);
+        if (!/loading|progress/.test(scene.name)) {
+          await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+        }
         await page.evaluate(() => document.fonts.ready);
         await page.waitForTimeout(SETTLE_DURATION_MS);
         await page.screenshot({ path: `build/screenshots/${sizeName}/${scene.name}.png` });
