@@ -1,6 +1,9 @@
 import { normalizeLine } from './normalizeLine';
-import { isFieldLine } from './notationHeader';
-import { splitLine, type Repeat } from './splitLine';
+import { findForm, isFieldLine } from './notationHeader';
+import { removeDecoration } from './removeDecoration';
+import { isRepeatInstruction, splitAtRepeats, type Repeat } from './repeatSigns';
+import { findHeadingSection, findMelodyPart, findSection, type Section } from './sectionLabels';
+import { splitLine } from './splitLine';
 
 export type AsideKind = 'title' | 'label' | 'buka' | 'ending' | 'strokes' | 'otherPart' | 'remark';
 
@@ -28,37 +31,20 @@ export interface ClassifiedLines {
   readonly headerLines: readonly string[];
 }
 
-type Section = 'melody' | 'buka' | 'ending' | 'otherPart';
-
-/** The first match names the section, so "Buka bonang" is a buka. */
-const SECTION_LABELS: readonly (readonly [Section, RegExp])[] = [
-  ['buka', /^\W*(s )?(buk[ao]|intro)/],
-  ['ending', /^\W*(s )?(suwuk|ending)\b/],
-  [
-    'otherPart',
-    /^\W*(kenong|kempul|keth?uk|kempyang|kendh?ang|drums?|bonang|peking|gender|gambang|gerong|vocal|saron panerus)\b/,
-  ],
-  [
-    'melody',
-    /^\W*(s )?([ou]mpak|(nge)?lik|merong|m?inggah|balungan|gongan|saron|demung|slenth?em|melody|lagu)\b|[:>]\s*$/,
-  ],
-];
-
 const STROKE_LINE = /^[\s|.\-+^()]*[bdgknopt][\s|.\-+^()bdgknopt]*$/;
 const LOW_OCTAVE_LINE = /^[\s~]*~\s*$/;
-const LIST_NUMBER = /^\s*(\d{1,2})\.(?=\s)/;
-const MAX_LABEL_WORD_COUNT = 3;
-
-function findSection(label: string): Section | undefined {
-  const isShort = label.trim().split(/\s+/).length <= MAX_LABEL_WORD_COUNT || /:\s*$/.test(label);
-  return isShort ? SECTION_LABELS.find(([, pattern]) => pattern.test(label))?.[0] : undefined;
-}
+/** "1.", "(1)", or a bare number before a whole gatra. */
+const LIST_NUMBER = /^[\s|]*(?:(\d{1,2})\.|\((\d{1,2})\)|(\d{1,2})(?=[\s|]+[^\s|]{4}))(?=\s)/;
 
 /** Rewrites "1." as "1:" where lines are numbered in order, since "1." alone is a note and a rest. */
 function markListNumbers(lines: string[]): string[] {
-  const numbers = lines.flatMap(line => line.match(LIST_NUMBER)?.[1] ?? []).map(Number);
-  const isList = numbers.length > 1 && numbers.every((number, index) => number === index + 1);
-  return isList ? lines.map(line => line.replace(LIST_NUMBER, '$1:')) : lines;
+  const numbers = lines
+    .flatMap(line => line.match(LIST_NUMBER)?.[0].match(/\d+/)?.[0] ?? [])
+    .map(Number);
+  const isList =
+    numbers.includes(2) &&
+    numbers.every((number, index) => number === 1 || number === numbers[index - 1] + 1);
+  return isList ? lines.map(line => line.replace(LIST_NUMBER, '$1$2$3:')) : lines;
 }
 
 /** Separates the lines that hold notes from titles, labels, drum lines and remarks. */
@@ -71,14 +57,22 @@ export function classifyLines(source: string): ClassifiedLines {
   let section: Section = 'melody';
   let hasSectionContent = false;
 
-  markListNumbers(sourceLines.map(normalizeLine)).forEach((line, index) => {
+  const plainLines = sourceLines.map(removeDecoration);
+  const lines = markListNumbers(plainLines.map(normalizeLine));
+  const melodyPart = findMelodyPart(lines.filter(line => /:|^\W*\w+\W*$/.test(line)));
+
+  lines.forEach((line, index) => {
     const lineNumber = index + 1;
-    const text = sourceLines[index].trim();
+    const sourceText = sourceLines[index].trim();
+    const text = plainLines[index].trim();
     const previous = notesLines.at(-1)?.lineNumber === index ? notesLines.at(-1) : undefined;
     const setAside = (kind: AsideKind, asideText = text): void => {
       asides.push({ lineNumber, kind, text: asideText });
     };
 
+    if (text === '' && sourceText !== '') {
+      return setAside('remark', sourceText);
+    }
     if (line.trim() === '') {
       section = hasSectionContent ? 'melody' : section;
       return;
@@ -87,23 +81,25 @@ export function classifyLines(source: string): ClassifiedLines {
       previous.lowColumns = [...line.matchAll(/~/g)].map(match => match.index!);
       return;
     }
-    if (notesLines.length === 0 && isFieldLine(text)) {
-      headerLines.push(text);
-      return setAside('title');
+    if (notesLines.length === 0 && isFieldLine(sourceText)) {
+      headerLines.push(sourceText);
+      return setAside('title', sourceText);
     }
     if (STROKE_LINE.test(line) && line.trim() !== 'gong') {
       hasSectionContent ||= section === 'otherPart';
       return setAside('strokes');
     }
 
-    const { label, notes, remark, repeat } = splitLine(line);
-    const labelSection = findSection(label);
+    const parts = splitAtRepeats(line).map(splitLine);
+    const { label, notes, repeat } = parts[0];
+    const { remark } = parts.at(-1)!;
+    const labelSection = (notes ? findSection : findHeadingSection)(label, melodyPart);
     if (labelSection) {
       section = notes ? 'melody' : labelSection;
       hasSectionContent = false;
     }
     if (!notes) {
-      if (previous && repeat && !labelSection) {
+      if (previous && isRepeatInstruction(line)) {
         previous.repeat = repeat;
       } else if (labelSection || notesLines.length > 0) {
         setAside(labelSection ? 'label' : 'remark');
@@ -121,7 +117,19 @@ export function classifyLines(source: string): ClassifiedLines {
     }
     const isBuka = lineSection === 'buka';
     section = 'melody';
-    notesLines.push({ lineNumber, text, notes, isBuka, repeat, lowColumns: [] });
+    if (notesLines.length === 0 && findForm(label)) {
+      headerLines.push(text.slice(0, label.length));
+    }
+    for (const part of parts.filter(candidate => candidate.notes)) {
+      notesLines.push({
+        lineNumber,
+        text,
+        notes: part.notes,
+        isBuka,
+        repeat: part.repeat,
+        lowColumns: [],
+      });
+    }
     if (label && !isBuka) {
       setAside('label', label);
     }

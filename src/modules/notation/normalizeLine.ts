@@ -15,6 +15,7 @@ export function normalizeLine(line: string): string {
       .replace(/[\u200b-\u200f\u2060\ufeff\u00ad¤]/g, '')
       .replace(/[‐-―−]/g, '-')
       .replace(/[·•∙⋅●]/g, '.')
+      .replace(/[‖│]/g, '|')
       .replace(/×/g, 'x')
   );
 }

@@ -59,7 +59,7 @@ const TUNING_WORDS: readonly (readonly [Tuning, RegExp])[] = [
 ];
 
 /** Where a title's name ends and its form, tuning or mode begins. */
-const NAME_END = /[,([]|\s[-–]\s|\s(laras|p[eé]log|pl|sl[eé]ndro|sl)\b/i;
+const NAME_END = /[,:([]|\s[-–]\s|\s(laras|p[eé]log|pl|sl[eé]ndro|sl)\b/i;
 
 export function isFieldLine(line: string): boolean {
   return Object.values(FIELD_NAMES).some(name => readField([line], name) !== undefined);
@@ -78,6 +78,10 @@ function findMeaning<Meaning>(
   return texts
     .map(text => words.find(([, pattern]) => pattern.test(normalizeLine(text)))?.[0])
     .find(meaning => meaning !== undefined);
+}
+
+export function findForm(text: string): Cycle | undefined {
+  return findMeaning(FORM_WORDS, [text]);
 }
 
 /** Returns one letter or dot per beat. */
@@ -101,7 +105,7 @@ export function readHeader(lines: readonly string[]): NotationHeader {
     normalizeLine(readField(lines, FIELD_NAMES[field]) ?? '');
   const proseLines = lines.filter(line => !isFieldLine(line) && /\p{L}/u.test(line));
   const titleField = readField(lines, FIELD_NAMES.name);
-  const titleLine = proseLines.find(line => findMeaning(FORM_WORDS, [line])) ?? proseLines.at(0);
+  const titleLine = proseLines.find(findForm) ?? proseLines.at(0);
   const titleTexts = [titleField ?? '', titleLine ?? '', ...proseLines];
 
   const tempo = parseInt(readValue('tempo'), 10);

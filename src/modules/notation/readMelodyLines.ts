@@ -18,6 +18,10 @@ function countBeats(lines: readonly { beatCount: number }[]): number {
   return lines.reduce((sum, line) => sum + line.beatCount, 0);
 }
 
+function sumDurations(tokens: readonly Token[]): number {
+  return tokens.reduce((sum, token) => sum + token.duration, 0);
+}
+
 function readLine(line: NotesLine, style: NotationStyle, header: NotationHeader): MelodyLine {
   const { tokens, unreadableSymbols } = tokenize(line.notes, style);
   for (const column of line.lowColumns) {
@@ -39,8 +43,21 @@ function readLine(line: NotesLine, style: NotationStyle, header: NotationHeader)
     ...token,
     duration: token.duration / header.subdivision,
   }));
-  const beatCount = beatTokens.reduce((sum, token) => sum + token.duration, 0);
-  return { ...line, tokens: beatTokens, beatCount, unreadableSymbols };
+  return { ...line, tokens: beatTokens, beatCount: sumDurations(beatTokens), unreadableSymbols };
+}
+
+/** Divides a buka line after its gong, where the melody follows on the same line. */
+function splitAfterBuka(line: MelodyLine): MelodyLine[] {
+  const bukaLength = line.tokens.findIndex(token => token.stroke === 'gong') + 1;
+  const melodyTokens = line.tokens.slice(bukaLength);
+  if (!line.isBuka || bukaLength === 0 || !melodyTokens.some(token => token.step)) {
+    return [line];
+  }
+  const bukaTokens = line.tokens.slice(0, bukaLength);
+  return [
+    { ...line, tokens: bukaTokens, beatCount: sumDurations(bukaTokens) },
+    { ...line, isBuka: false, tokens: melodyTokens, beatCount: sumDurations(melodyTokens) },
+  ];
 }
 
 /** Returns the lines labelled as buka, with those that continue one up to its gong. */
@@ -60,7 +77,7 @@ export function readMelodyLines(
   style: NotationStyle,
   header: NotationHeader,
 ): { lines: MelodyLine[]; bukaAsides: Aside[] } {
-  const lines = notesLines.map(line => readLine(line, style, header));
+  const lines = notesLines.flatMap(line => splitAfterBuka(readLine(line, style, header)));
   const bukaLines = findBukaLines(lines);
   return {
     lines: lines.filter(line => !bukaLines.includes(line)),

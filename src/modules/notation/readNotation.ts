@@ -4,6 +4,7 @@ import { LANCARAN } from '../cycle/forms';
 import { TUNING_DEGREES, type Tuning } from '../instruments/tuning';
 import { classifyLines, type Aside, type NotesLine } from './classifyLines';
 import { findCandidateStyles } from './findCandidateStyles';
+import { findAsideDoubt, findOmittedRestsDoubt } from './findDoubts';
 import {
   findGonganProblem,
   findLineProblems,
@@ -14,7 +15,7 @@ import { inferCycle } from './inferCycle';
 import { readHeader, type NotationHeader } from './notationHeader';
 import type { NotationStyle } from './notationStyles';
 import { getEndBeat, placeLines, placeTokens, type PlacedToken } from './placeLines';
-import { readMelodyLines } from './readMelodyLines';
+import { readMelodyLines, type MelodyLine } from './readMelodyLines';
 
 export const MAX_NOTATION_LENGTH = 20_000;
 
@@ -48,6 +49,7 @@ export interface NotationReading {
 interface Attempt {
   readonly style: NotationStyle;
   readonly cycle: Cycle;
+  readonly lines: readonly MelodyLine[];
   readonly tokens: readonly PlacedToken[];
   readonly beatCount: number;
   readonly problems: readonly string[];
@@ -77,7 +79,7 @@ function attemptStyle(
   const symbolCount = lines.reduce((sum, line) => sum + line.unreadableSymbols.length, 0);
   const penalty = symbolCount * UNREADABLE_SYMBOL_PENALTY + problems.length * 2;
   const gonganProblem = beatCount === 0 ? NO_MELODY_PROBLEM : findGonganProblem(placedLines, cycle);
-  const attempt = { style, cycle, tokens: placeTokens(placedLines), beatCount, bukaAsides };
+  const attempt = { style, cycle, lines, tokens: placeTokens(placedLines), beatCount, bukaAsides };
   return problems.length === 0 && gonganProblem
     ? { ...attempt, problems: [gonganProblem], penalty: 1 }
     : { ...attempt, problems, penalty };
@@ -150,10 +152,13 @@ export function readNotation(text: string, choices: NotationChoices = {}): Notat
 
   const pelogNote = findPelogNote(best.tokens, header);
   const tuning = choices.tuning ?? header.tuning ?? (pelogNote ? 'pelog' : 'slendro');
+  const allAsides = [...asides, ...best.bukaAsides].sort((a, b) => a.lineNumber - b.lineNumber);
   const doubts = [
     possibleStyles.length > 1 && !choices.style ? describeAmbiguity(possibleStyles) : null,
     !knownCycle && hasUnmarkedGongs(best) ? UNMARKED_GONGS_DOUBT : null,
     tuning === 'slendro' && pelogNote ? describeSilentNote(pelogNote) : null,
+    findOmittedRestsDoubt(best.lines, header),
+    findAsideDoubt(allAsides, best.lines, header.cycle ?? best.cycle),
   ].filter(doubt => doubt !== null);
 
   return {
@@ -165,6 +170,6 @@ export function readNotation(text: string, choices: NotationChoices = {}): Notat
     problems,
     doubts: problems.length === 0 ? doubts : [],
     possibleStyles,
-    asides: [...asides, ...best.bukaAsides].sort((a, b) => a.lineNumber - b.lineNumber),
+    asides: allAsides,
   };
 }

@@ -1,11 +1,6 @@
 import { GATRA_BEAT_COUNT } from '../arrangement/gatra';
-
-/** A sign such as "2x" or "twice". */
-export interface Repeat {
-  readonly count: number;
-  /** Whether it follows a closing bracket, and so repeats from the opening one. */
-  readonly isBracketed: boolean;
-}
+import { blankOut } from './removeDecoration';
+import { findRepeat, REPEAT_SIGN, type Repeat } from './repeatSigns';
 
 /** A normalized line, divided into its notes and the words around them. */
 export interface LineParts {
@@ -19,24 +14,30 @@ export interface LineParts {
 
 const LABEL_WORD =
   /\b(buka|buko|intro|[ou]mpak|ngelik|lik|merong|[mi]{1,2}nggah|suwuk|balungan|gongan|saron|demung|slenth?em|peking|bonang|kenong|kempul|keth?uk|kendh?ang|gong)\b/;
-/** A tag, a `>section`, a word and its number before a colon, or a list's "a." or "1)". */
-const LEADING_LABEL =
-  /^\s*(<[^>]*>|>\s*\p{L}+|\p{L}[\p{L} .]{0,30}\d{0,2}(-\d{1,2})?\s*:(?!\])|[a-f][.)]\s|\d{1,2}([,-] ?\d{1,2})?[:)]\s)/u;
-const REPEAT_SIGN =
-  /(?<=^|[\s\])|:])\(?(?:(\d{1,2}) ?(?:x|kali|times)|x ?(\d{1,2})|twice)\)?(?=$|[\s\]:|])/;
-const DATE_OR_ADDRESS =
-  /\b\d{1,2}[./-]\d{1,2}[./-](19|20)\d\d\b|\b(19|20)\d\d-\d\d-\d\d\b|:\/\/|www\./;
+/** The kinds of label that may start a line of notes. `\S{4}` is a whole gatra. */
+const LEADING_LABELS: readonly RegExp[] = [
+  // "<S Buka>" and ">ompak".
+  /^\s*(<[^>]*>|>\s*\p{L}+)/u,
+  // "Gongan 1:" and "Baris 2 =".
+  /^\s*\p{L}[\p{L} .]{0,30}\d{0,2}(-\d{1,2})?\s*(:(?!\])|=\s)/u,
+  /^\s*(bk|swk)\.\s/,
+  /^\s*(gongan|baris|line) \d{1,2}\s+(?=\S{4})/,
+  // "a.", "[b]" and "| c |". A bare "e" is a note in KepatihanPro.
+  /^[\s|]*([[(]?[a-f][\]).]|[a-d])\s/,
+  /^\s*(i{2,3}|iv|vi{0,3}|[i1](?=\.\s+\S{4}))\.\s/,
+  // "1)", "2:" and "3-4:".
+  /^\s*\d{1,2}([,-] ?\d{1,2})?[:)]\s/,
+];
+/** Digits that are not a melody: a row that counts beats, a scale or a telephone number. */
+const OTHER_NUMBERS =
+  /^\W*(beats?|counts?|hitungan|ketukan|sabetan|scale|laras|info|tel|phone|hp|wa)\b[^:]{0,12}:|7\W+8\W+9\W+10|\p{L}{2} \| 1 \| 2 \| 3/u;
 /** What follows a label such as "Page:" or "Year:". */
 const NUMBER_VALUE = /^\s*(\d{1,3}|(19|20)\d\d)\s*$/;
-const DIVIDER = /^\s*([-=_*]{3}|[-=_*]{5,})\s*$/;
+const DIVIDER = /^\s*([-=_*]{3}|[-=_*]{5,}|[|+](?=.*---)[-|+: ]+)\s*$/;
 /** The letters that some style uses as a note or a mark. */
 const NOTATION_LETTERS = /^[qwertyuignpjk]+$/;
 /** The notes that are not digits. `t` is left out, because drum lines use it too. */
 const LETTER_NOTE = /[qweryui!@#$%&]/;
-
-function blankOut(text: string): string {
-  return ' '.repeat([...text].length);
-}
 
 function countSymbols(text: string): number {
   return text.match(/[\d.\-qwertyui!@#$%&]/g)?.length ?? 0;
@@ -61,7 +62,7 @@ function hasNotes(text: string): boolean {
   if (/^[\s.\-0|()]+$/.test(text)) {
     return /[.\-0]/.test(text) && !DIVIDER.test(text);
   }
-  const isWord = /^\s*\p{L}+[.!]?\s*$/u.test(text);
+  const isWord = /^\s*\p{L}+[.!]?\s*$/u.test(text) || /\p{L}{2} ?- ?\p{L}{2}/u.test(text);
   const isLetterNotes = LETTER_NOTE.test(text) && !/[a-dfhlmosvxz]/.test(text) && !isWord;
   return isLetterNotes && countSymbols(text) >= GATRA_BEAT_COUNT;
 }
@@ -83,24 +84,24 @@ function findNotesRange(text: string): [start: number, end: number] | null {
   return ranges.length > 0 ? [ranges[0][0], ranges.at(-1)![1]] : null;
 }
 
-function findRepeat(text: string): Repeat | null {
-  const sign = text.match(REPEAT_SIGN);
-  return (
-    sign && {
-      count: Math.max(1, Number(sign[1] ?? sign[2] ?? 2)),
-      isBracketed: text.slice(0, sign.index).includes(']'),
-    }
-  );
-}
-
 /** Blanks or simplifies the signs that every style shares, keeping the notes at their columns. */
 function removeCommonSigns(text: string): string {
   return (
     text
       .replace(REPEAT_SIGN, blankOut)
       .replace(/<[^<>]*>/g, blankOut)
-      // "2635(G)" marks a gong.
-      .replace(/ ?\((?:n\+)?g+\)/g, mark => ')'.padEnd(mark.length))
+      // "2635(G)", "2635 gong" and "263[5]" mark a gong.
+      .replace(/ ?\((?:n\+)?g+\)|(?<=[1-7][',]?) +\(?gong\)?\s*$/g, mark => ')'.padEnd(mark.length))
+      .replace(/\[([1-7][',]?)\]/g, '($1)')
+      // "5(N)" and "5 N" are "5N".
+      .replace(/(?<=[1-7][',]?)(?: ?\(([npt])\)| ([gnp])(?!\S))/g, (mark, enclosed, spaced) =>
+        (enclosed ?? spaced).padEnd(mark.length),
+      )
+      // "2-1-2-3" is a gatra of four notes, and so is "2, 1, 2, 3", since a low 1 is rare.
+      .replace(/(?<!\S)[1-7](-[1-7]){3}(?!\S)/g, gatra => gatra.replace(/-/g, ' '))
+      .replace(/^\s*(?=.*1,)([1-7], )+[1-7]\s*$/, notes => notes.replace(/,/g, ' '))
+      // Up to two underscores are double bars. More are rests.
+      .replace(/^(?=.*\d)([^_]*_){3}.*/, notes => notes.replace(/_/g, '.'))
       // "3/3" is one note in two octaves.
       .replace(/(?<!\d)([1-7])[',]?\/\1[',]?(?!\d)/g, (pair, digit) => digit.padEnd(pair.length))
       // A remark in brackets, or the sign that leads to one.
@@ -109,12 +110,12 @@ function removeCommonSigns(text: string): string {
 }
 
 export function splitLine(line: string): LineParts {
-  const leadingLabel = line.match(LEADING_LABEL)?.[0] ?? '';
+  const leadingLabel = LEADING_LABELS.map(pattern => line.match(pattern)?.[0]).find(Boolean) ?? '';
   const afterLabel = blankOut(leadingLabel) + line.slice(leadingLabel.length);
   const repeat = findRepeat(afterLabel);
   const text = removeCommonSigns(afterLabel);
 
-  const range = DATE_OR_ADDRESS.test(line) ? null : findNotesRange(text);
+  const range = OTHER_NUMBERS.test(line) ? null : findNotesRange(text);
   if (!range || (leadingLabel && NUMBER_VALUE.test(text))) {
     return { label: line, notes: '', remark: '', repeat };
   }

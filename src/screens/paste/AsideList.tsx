@@ -25,8 +25,8 @@ export function AsideList({ asides }: { asides: readonly Aside[] }): ReactElemen
   return (
     <Card style={styles.card}>
       <SectionHeader title="Set aside" />
-      {asides.slice(0, visibleCount).map(({ lineNumber, kind, text }) => (
-        <View key={`${lineNumber} ${kind}`}>
+      {asides.slice(0, visibleCount).map(({ lineNumber, kind, text }, index) => (
+        <View key={index}>
           <Text variant="caption" color={colors.secondaryText}>
             Line {lineNumber} · {KIND_NAMES[kind]}
           </Text>
