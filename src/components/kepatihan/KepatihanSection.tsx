@@ -1,30 +1,29 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
-import { colors, radii } from '../theme';
+import { colors } from '../theme';
 import { KepatihanLine } from './KepatihanLine';
 import { SECTION_PADDING, type SectionLayout } from './layOutPage';
 
 interface Props {
   section: SectionLayout;
   labelHeight: number;
-  isSelected: boolean;
 }
 
 /** One gongan, or the buka, under its label. */
-export const KepatihanSection = memo(function Section({ section, labelHeight, isSelected }: Props) {
+export const KepatihanSection = memo(function Section({ section, labelHeight }: Props) {
   const { label, description, lines, metrics } = section;
   return (
     <View
       accessible
       role="img"
-      aria-label={`${label ?? 'Notation'}${isSelected ? ', selected' : ''}: ${description}`}
-      style={[styles.section, isSelected && styles.selected]}
+      aria-label={`${label ?? 'Notation'}: ${description}`}
+      style={styles.section}
     >
       {label !== null && (
         <Text
           variant="caption"
-          color={isSelected ? colors.accent : colors.secondaryText}
+          color={colors.secondaryText}
           numberOfLines={1}
           style={{ height: labelHeight, paddingLeft: metrics.inset }}
         >
@@ -39,6 +38,5 @@ export const KepatihanSection = memo(function Section({ section, labelHeight, is
 });
 
 const styles = StyleSheet.create({
-  section: { paddingVertical: SECTION_PADDING, borderRadius: radii.cell },
-  selected: { backgroundColor: colors.accentTint },
+  section: { paddingVertical: SECTION_PADDING },
 });

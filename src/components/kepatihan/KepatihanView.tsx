@@ -14,29 +14,16 @@ import { usePageIndex } from './usePageIndex';
 
 const MAX_FONT_SCALE = 2;
 
-/** Both indexes are inclusive. */
-interface GonganRange {
-  readonly firstIndex: number;
-  readonly lastIndex: number;
-}
-
 interface Props extends Score {
   /** Lights the sounding note and turns the pages. */
   position?: PlaybackPosition;
-  /** Tints these gongan. */
-  selectedRange?: GonganRange | null;
   /** Called when the light enters a line, with that line's y in the window. */
   onLineChange?: (windowY: number) => void;
 }
 
-function isInRange(index: number | null, range: GonganRange | null): boolean {
-  return index !== null && range !== null && index >= range.firstIndex && index <= range.lastIndex;
-}
-
 /** Shows a track as cipher notation, as wide as its parent. It does not scroll by itself. */
 export const KepatihanView = memo(function Kepatihan(props: Props) {
-  const { track, cycle, buka, gonganLabels } = props;
-  const { position, selectedRange = null, onLineChange } = props;
+  const { track, cycle, buka, gonganLabels, position, onLineChange } = props;
   const [width, setWidth] = useState(0);
   const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const labelHeight = textStyles.caption.lineHeight * fontScale;
@@ -74,7 +61,6 @@ export const KepatihanView = memo(function Kepatihan(props: Props) {
               key={section.phrase.startBeat}
               section={section}
               labelHeight={labelHeight}
-              isSelected={isInRange(section.gonganIndex, selectedRange)}
             />
           ))}
           {position && (

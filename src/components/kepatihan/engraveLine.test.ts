@@ -85,7 +85,7 @@ describe('lines', () => {
 test('the cursor stays on a note until the next symbol', () => {
   const track = createNotatedTrack('saron', '2. 35 .. 6.', { subdivision: 2 });
   const phrase = createPhrase(track, FOUR_BEATS, 0, 4);
-  const section = { label: null, gonganIndex: 0, phrase };
+  const section = { label: null, phrase };
   const { cursorPath } = layOutPage([section], () => ({ gatraCount: 1, metrics: METRICS }), 16);
 
   expect(cursorPath.xs.slice(0, 2 * TICKS_PER_BEAT)).toEqual(

@@ -18,8 +18,6 @@ export interface Score {
 /** A gongan or the buka. */
 export interface Section {
   readonly label: string | null;
-  /** null for the buka. */
-  readonly gonganIndex: number | null;
   readonly phrase: Phrase;
 }
 
@@ -38,7 +36,6 @@ export function createSections(score: Score, pageIndex: number): Section[] {
   const pages = splitIntoPages(score);
   const isSoleSection = pages.flat().length === 1 && !buka?.length;
   const sections = pages[pageIndex].map(gonganIndex => ({
-    gonganIndex,
     label: gonganLabels?.[gonganIndex] ?? (isSoleSection ? null : `Gongan ${gonganIndex + 1}`),
     phrase: createPhrase(track, cycle, gonganIndex * cycle.beats, cycle.beats),
   }));
@@ -46,5 +43,5 @@ export function createSections(score: Score, pageIndex: number): Section[] {
     return sections;
   }
   const label = 'Buka, the opening solo';
-  return [{ gonganIndex: null, label, phrase: createBukaPhrase(buka) }, ...sections];
+  return [{ label, phrase: createBukaPhrase(buka) }, ...sections];
 }
