@@ -89,7 +89,7 @@ export const PIECES: readonly Piece[] = [
       '7,5,6,7, 5,6,7,2 .7,6,5, 6,7,6,(5,)',
     ],
     context: [
-      'Udan Mas means “Golden Rain”. It is played at the end of a performance, as the audience leaves.',
+      'Udan Mas means “Golden Rain”. It is played as the audience leaves.',
       'It is a bubaran. The gong, kenong and kempul fall as they do in a lancaran, but the pace is slower and the melody has a note on most beats. Each of its two lines is played twice.',
     ],
     editorialNote:
