@@ -131,6 +131,7 @@ export const LibraryList = memo(function LibraryListView(props: Props) {
       ListHeaderComponent={UnreadableNotice}
       initialNumToRender={hasTiles ? 8 : 12}
       windowSize={5}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

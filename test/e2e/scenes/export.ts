@@ -52,6 +52,15 @@ export const exportScenes: Scene[] = [
     await page.getByText(/^[1-9]\d%$/).waitFor();
   }),
   createExportScene('shared', SKETCH, page => downloadExport(page, 'Audio')),
+  createExportScene('share-failed', SKETCH, async page => {
+    await page.evaluate(() => {
+      URL.createObjectURL = () => {
+        throw new Error('createObjectURL is unavailable');
+      };
+    });
+    await startExport(page, 'MIDI');
+    await page.getByText('Sharing failed – try again').waitFor();
+  }),
   createExportScene('midi-warning', CROWDED, async page => {
     await downloadExport(page, 'MIDI');
     await page.getByText('MIDI has too few channels').waitFor();
