@@ -2,7 +2,7 @@ import { getEqualTemperedPitch, getCentsBetween } from '../instruments/pitch';
 import { getInstrumentSamples, type Sample } from '../instruments/samples';
 import { TUNINGS, type Tuning } from '../instruments/tuning';
 
-export interface ScaleTone {
+interface ScaleTone {
   readonly sample: Sample;
   /** The pitch as a fractional MIDI note, so 1 is 100 cents. */
   readonly semitones: number;

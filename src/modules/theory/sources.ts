@@ -6,6 +6,7 @@ export function citeWikipedia(title: string): Source {
 
 export const SOURCES = {
   allMusicGamelan: { title: 'Gamelan', publisher: 'AllMusic' },
+  balineseGamelan: { title: 'Balinese gamelan', publisher: 'Lukisan Wayang Kaca blog' },
   groveGender: { title: 'Gender', publisher: 'Grove Dictionary of Music' },
   groveKendang: { title: 'Kendang', publisher: 'Grove Dictionary of Music' },
   koizumiSlenthem: {
@@ -35,7 +36,6 @@ export const SOURCES = {
     publisher: 'University of North Carolina',
   },
   unescoGamelan: { title: 'Decision 16.COM 8.b.16', publisher: 'UNESCO' },
-  unescoWayang: { title: 'The Wayang Puppet Theatre', publisher: 'UNESCO' },
   vetterPalaceGamelans: { title: 'Types of Palace Gamelans', publisher: 'Grinnell College' },
   vitaleKotekan: {
     author: 'Wayne Vitale',

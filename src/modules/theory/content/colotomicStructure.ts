@@ -41,6 +41,7 @@ export const COLOTOMIC_STRUCTURE: Article = {
     citeWikipedia('Ketawang'),
     citeWikipedia('Kempul'),
     citeWikipedia('Kempyang and ketuk'),
+    PIECE_SOURCES.ladrang,
     PIECE_SOURCES.gamelanScript,
   ],
 };

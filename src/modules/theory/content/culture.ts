@@ -33,7 +33,7 @@ export const CULTURAL_CONTEXT: Article = {
     {
       heading: 'Old, and very much alive',
       paragraphs: [
-        'Early forms of these instruments appear in the stone reliefs of Borobudur, in Central Java. On 15 December 2021, UNESCO added gamelan to its list of the Intangible Cultural Heritage of Humanity.',
+        'Early forms of these instruments appear in the stone reliefs of Borobudur, in Central Java. In 2021, UNESCO added gamelan to its list of the Intangible Cultural Heritage of Humanity.',
         'An app can teach your ears the tunings and the cycles. The rest comes from sitting among other players and listening to them. If there is a group near you, ask to visit.',
       ],
     },
@@ -44,8 +44,8 @@ export const CULTURAL_CONTEXT: Article = {
     PIECE_SOURCES.guntursari,
     PIECE_SOURCES.keboGiroMeaning,
     SOURCES.rootsKettleGongs,
-    SOURCES.unescoWayang,
     PIECE_SOURCES.slendro,
+    citeWikipedia('Wayang kulit'),
     citeWikipedia('Puspawarna'),
     citeWikipedia('Udan Mas'),
     citeWikipedia('Gong ageng'),

@@ -19,7 +19,7 @@ export const JAVA_AND_BALI: Article = {
       heading: 'Bali: one line, shared',
       paragraphs: [
         'Balinese music favours speed, and parts that are fixed in advance. Its signature is [kotekan](telu), in which two groups play incomplete patterns that lock into a single, very fast line. Underneath moves a slower melody, the *pokok*.',
-        'The most popular Balinese ensemble is the *gong kebyar*, which appeared around 1915 and uses five tones. About twenty-five people play it. Hard wooden mallets strike bronze-keyed *gangsa*, four players share a row of small gongs called the *reyong*, and a pair of drummers leads.',
+        'The most popular Balinese ensemble is the *gong kebyar*, which appeared around 1915 and uses five tones. Its name means to flare up or burst open, after its sudden changes of speed and loudness. Wooden mallets strike bronze-keyed *gangsa*, beside a row of small gongs called the *reyong*, and two drums lead.',
       ],
     },
     {
@@ -39,6 +39,7 @@ export const JAVA_AND_BALI: Article = {
     SOURCES.allMusicGamelan,
     SOURCES.vitaleKotekan,
     SOURCES.uncIntroduction,
+    SOURCES.balineseGamelan,
     citeWikipedia('Irama'),
     citeWikipedia('Pelog'),
     citeWikipedia('Imbal'),
