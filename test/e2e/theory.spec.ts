@@ -24,10 +24,10 @@ test('the Next cards lead through all seven articles', async ({ page }) => {
 test('a tapped name sounds, and ends by itself', async ({ page }) => {
   await openArticle(page, 'Pélog & Sléndro');
 
-  await pressButton(page, 'Hear Pélog');
+  await page.getByRole('link', { name: 'Hear Pélog' }).click();
 
-  await expect(getButton(page, 'Stop Pélog')).toBeVisible();
-  await expect(getButton(page, 'Hear Pélog')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Stop Pélog' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Hear Pélog' })).toBeVisible();
 });
 
 test.describe('on a tablet', () => {

@@ -10,12 +10,13 @@ import { useExample } from './useExample';
 /** Softer than `colors.text`, so that headings and terms stand out of a long text. */
 const BODY_COLOR = '#DDD3C1';
 
+/** Has the link role, the only one that TalkBack can reach inside a paragraph. */
 function SoundLink({ text, exampleId }: { text: string; exampleId: ExampleId }): ReactElement {
   const { status, toggle } = useExample(exampleId);
   const isActive = status !== 'stopped';
   return (
     <Text
-      role="button"
+      role="link"
       aria-label={`${isActive ? 'Stop' : 'Hear'} ${text}`}
       onPress={toggle}
       color={isActive ? colors.textOnAccent : colors.accent}

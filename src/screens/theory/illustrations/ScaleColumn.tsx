@@ -5,7 +5,7 @@ import { Highlight } from '../../../components/kotekan/Highlight';
 import { useSoundingIndex } from '../../../components/kotekan/useSoundingIndex';
 import { NoteLabel } from '../../../components/NoteLabel';
 import { Text } from '../../../components/Text';
-import { colors, radii, spacing } from '../../../components/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { compareNotes, describeNote } from '../../../modules/instruments/note';
 import type { Sample } from '../../../modules/instruments/samples';
@@ -13,10 +13,10 @@ import { TUNING_NAMES, type Tuning } from '../../../modules/instruments/tuning';
 import { COMPARISON_PHRASE } from '../../../modules/theory/phrases';
 import { getScaleTones } from '../../../modules/theory/scaleComparison';
 import { useExamplePosition } from '../useExample';
-import { AXIS_HEIGHT, getPitchY, KEY_HEIGHT } from './pitchAxis';
+import { AXIS_HEIGHT, getPitchY } from './pitchAxis';
 import { TUNING_COLORS } from './tuningColors';
 
-const BAR_HEIGHT = 26;
+const BAR_HEIGHT = 32;
 const STEP_LABEL_WIDTH = 38;
 const STEP_LABEL_HEIGHT = 16;
 const POINTER_WIDTH = 12;
@@ -53,7 +53,7 @@ export function ScaleColumn({
           key={sample.id}
           label={`${TUNING_NAMES[tuning]} ${describeNote(sample)}`}
           onPress={() => onStrike(tuning, sample)}
-          style={[styles.tone, styles[side], { top: getPitchY(semitones) - KEY_HEIGHT / 2 }]}
+          style={[styles.tone, styles[side], { top: getPitchY(semitones) - MIN_TOUCH_SIZE / 2 }]}
         >
           <View
             style={[
@@ -61,7 +61,7 @@ export function ScaleColumn({
               { width: barWidth, backgroundColor: sample === selectedSample ? colors.text : color },
             ]}
           >
-            <NoteLabel note={sample} fontSize={13} color={colors.textOnAccent} />
+            <NoteLabel note={sample} fontSize={15} color={colors.textOnAccent} />
           </View>
           <View style={[styles.pointer, { backgroundColor: color }]} />
         </Touchable>
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   tone: {
     position: 'absolute',
     width: '100%',
-    height: KEY_HEIGHT,
+    height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'flex-end',
   },

@@ -1,7 +1,7 @@
 import { getKeyRange } from '../../../modules/theory/scaleComparison';
 
-/** The height of one piano key, 100 cents. */
-export const KEY_HEIGHT = 31;
+/** The height of one piano key, 100 cents. The narrowest step is then one touch target high. */
+export const KEY_HEIGHT = 40;
 
 const { lowestKey, highestKey } = getKeyRange();
 
