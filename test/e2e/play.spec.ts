@@ -111,7 +111,7 @@ test('Reset restores the form', async ({ page }) => {
 test('the running cycle sounds, and the wheel counts its beats', async ({ page }) => {
   await pressButton(page, 'Play cycle');
 
-  await expect(page.getByRole('button', { name: /^Edit cycle/ })).toHaveText(/^[2-9]of 16$/);
+  await expect(page.getByRole('group', { name: 'Cycle wheel' })).toHaveText(/^[2-9]of 16$/);
   expect(measurePeak((await recordAudio(page, 1.5)).frames)).toBeGreaterThan(0.02);
 });
 

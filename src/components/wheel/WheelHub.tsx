@@ -54,6 +54,27 @@ function LiveBeatReadout(props: {
   return <BeatReadout geometry={props.geometry} stepIndex={usePlaybackStep(props.position)} />;
 }
 
+function HubDisc({ radius }: { radius: number }): ReactElement {
+  const id = useId();
+  return (
+    <Svg width={2 * radius} height={2 * radius} aria-hidden style={styles.disc}>
+      <Defs>
+        <RadialGradient id={id} cx="38%" cy="30%" r="75%">
+          {renderGradientStops(gradients.darkGong)}
+        </RadialGradient>
+      </Defs>
+      <Circle
+        cx={radius}
+        cy={radius}
+        r={radius - 0.5}
+        fill={`url(#${id})`}
+        stroke={colors.trim}
+        strokeOpacity={0.4}
+      />
+    </Svg>
+  );
+}
+
 interface Props {
   geometry: WheelGeometry;
   position?: PlaybackPosition;
@@ -62,40 +83,20 @@ interface Props {
 
 /** The centre of the wheel: the sounding beat, or the beat count while stopped. */
 export function WheelHub({ geometry, position, onPress }: Props): ReactElement {
-  const id = useId();
   const radius = geometry.hubRadius;
   const offset = geometry.size / 2 - radius;
   const frame = { left: offset, top: offset, width: 2 * radius, height: 2 * radius };
-  const readout = position ? (
-    <LiveBeatReadout geometry={geometry} position={position} />
-  ) : (
-    <BeatReadout geometry={geometry} stepIndex={null} />
-  );
 
+  // The readout lies over the button, not in it, so that the button's label stays constant.
   return (
-    <View style={[styles.hub, frame, { borderRadius: radius }]}>
-      <Svg width={2 * radius} height={2 * radius} aria-hidden style={styles.disc}>
-        <Defs>
-          <RadialGradient id={id} cx="38%" cy="30%" r="75%">
-            {renderGradientStops(gradients.darkGong)}
-          </RadialGradient>
-        </Defs>
-        <Circle
-          cx={radius}
-          cy={radius}
-          r={radius - 0.5}
-          fill={`url(#${id})`}
-          stroke={colors.trim}
-          strokeOpacity={0.4}
-        />
-      </Svg>
+    <View style={[styles.hub, frame]}>
       {onPress ? (
         <Touchable
           label={`Edit cycle, ${geometry.beatCount} beats`}
           onPress={onPress}
-          style={[styles.content, { borderRadius: radius }]}
+          style={[styles.button, { borderRadius: radius }]}
         >
-          {readout}
+          <HubDisc radius={radius} />
           {radius >= MIN_ICON_RADIUS && (
             <View style={[styles.icon, { bottom: radius * 0.17 }]}>
               <Maximize size={clamp(radius * 0.22, 10, 16)} color={colors.accent} />
@@ -103,15 +104,29 @@ export function WheelHub({ geometry, position, onPress }: Props): ReactElement {
           )}
         </Touchable>
       ) : (
-        <View style={styles.content}>{readout}</View>
+        <HubDisc radius={radius} />
       )}
+      <View aria-hidden={onPress !== undefined} style={styles.readout}>
+        {position ? (
+          <LiveBeatReadout geometry={geometry} position={position} />
+        ) : (
+          <BeatReadout geometry={geometry} stepIndex={null} />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hub: { position: 'absolute' },
-  disc: { position: 'absolute', pointerEvents: 'none' },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 2 },
+  hub: { position: 'absolute', pointerEvents: 'box-none' },
+  disc: { pointerEvents: 'none' },
+  button: { alignItems: 'center' },
   icon: { position: 'absolute' },
+  readout: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: 2,
+    pointerEvents: 'none',
+  },
 });

@@ -38,10 +38,7 @@ export const playScenes: Scene[] = [
     setUp: async page => {
       await pressButton(page, 'Dismiss hint');
       await pressButton(page, 'Play cycle');
-      await page
-        .getByRole('button', { name: /^Edit cycle/ })
-        .getByText('of 16')
-        .waitFor();
+      await page.getByRole('group', { name: 'Cycle wheel' }).getByText('of 16').waitFor();
       await pressButton(page, 'Saron 5');
     },
   },
