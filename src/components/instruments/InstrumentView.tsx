@@ -27,6 +27,8 @@ interface Props {
   width: number;
   height: number;
   articulation?: Articulation;
+  /** Sets a Pélog bonang out for barang instead of bem. */
+  isBarang?: boolean;
   /** Called after the sound has started, with the clock at the strike. Also for a silent key. */
   onStrike?: (key: Key, clock: PlaybackClock) => void;
   /** Lights the keys of a part that is being practised. */
@@ -35,7 +37,7 @@ interface Props {
 
 /** A playable instrument in the current tuning. It loads its own samples. */
 export const InstrumentView = memo(function PlayableInstrument(props: Props) {
-  const { instrument, width, height, articulation, onStrike, cue } = props;
+  const { instrument, width, height, articulation, isBarang, onStrike, cue } = props;
   const { playSample } = useServices().audioEngine;
   const playWhenLoaded = useSamplePlayer();
   const dispatch = useAppDispatch();
@@ -49,8 +51,8 @@ export const InstrumentView = memo(function PlayableInstrument(props: Props) {
   useEffect(loadSamples, [loadSamples]);
 
   const layout = useMemo(
-    () => layOutKeys({ instrument, tuning, articulation, width, height }),
-    [instrument, tuning, articulation, width, height],
+    () => layOutKeys({ instrument, tuning, articulation, isBarang, width, height }),
+    [instrument, tuning, articulation, isBarang, width, height],
   );
   const keyBounds = useMemo(() => layout.keys.map(key => key.bounds), [layout]);
   const sampleIds = useMemo(() => layout.keys.map(key => key.sample?.id ?? null), [layout]);

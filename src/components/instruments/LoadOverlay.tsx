@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { Button } from '../Button';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { colors, CONTROL_FONT_SCALE, radii, spacing } from '../theme';
 
-/** Most loads finish before this, and then show nothing. */
-const LOADING_DELAY_MS = 300;
+/** Most loads finish within the delay and show nothing. Reduced motion would skip the delay. */
+const DELAYED_FADE_IN = FadeIn.delay(300).reduceMotion(ReduceMotion.Never);
 
 /** Lets touches through, because a key that is struck while loading sounds once it has loaded. */
 export function LoadingOverlay({ name }: { name: string }): ReactElement {
   return (
-    <Animated.View entering={FadeIn.delay(LOADING_DELAY_MS)} style={styles.loading}>
+    <Animated.View entering={DELAYED_FADE_IN} style={styles.loading}>
       <View style={styles.badge}>
         <Spinner />
         <Text variant="control" maxFontSizeMultiplier={CONTROL_FONT_SCALE}>

@@ -6,7 +6,7 @@ export const AXIS_WIDTH = 22;
 const MAX_NOTE_RADIUS = 19;
 const MAX_TONE_SPACING = 130;
 
-export interface GraphGeometry {
+interface GraphGeometry {
   readonly columnWidth: number;
   readonly noteRadius: number;
   /** The centre of each stroke's column. */

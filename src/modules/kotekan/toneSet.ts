@@ -9,7 +9,8 @@ export type ToneSet = readonly number[];
 const BEM: ToneSet = [1, 2, 3, 5, 6];
 const BARANG: ToneSet = [2, 3, 5, 6, 7];
 
-function isBarang(melody: readonly Step[]): boolean {
+/** Returns whether a pélog `melody` uses 7 in place of 1. */
+export function isBarang(melody: readonly Step[]): boolean {
   const degrees = melody.map(step => step?.degree);
   return degrees.includes(7) && !degrees.includes(1);
 }

@@ -9,8 +9,8 @@ const PHONE = { width: 358, height: 250 };
 const TABLET = { width: 1100, height: 260 };
 const SIZES = [{ width: 288, height: 144 }, PHONE, { width: 470, height: 420 }, TABLET];
 
-function describeRows(instrument, tuning, size) {
-  return layOutKeys({ instrument, tuning, ...size }).stands.map(stand =>
+function describeRows(instrument, tuning, options) {
+  return layOutKeys({ instrument, tuning, ...options }).stands.map(stand =>
     stand.keys.map(key => describeNote(key.note)).join(', '),
   );
 }
@@ -32,12 +32,27 @@ describe.each(INSTRUMENT_IDS)('%s', instrument => {
       }
     }
   });
+
+  test.each(TUNINGS)('has %s keys at least 32 points wide on a phone', tuning => {
+    const { keys } = layOutKeys({ instrument, tuning, width: 358, height: 180 });
+
+    const widths = keys.filter(key => key.sample).map(key => key.bounds.width);
+
+    expect(Math.min(...widths)).toBeGreaterThanOrEqual(32);
+  });
 });
 
 test('puts the Pélog bonang in bem order', () => {
   expect(describeRows('bonangBarung', 'pelog', PHONE)).toEqual([
     '4, 6, 5, 3, 2, low 1, 7',
     'low 7, 1, low 2, low 3, low 5, low 6, low 4',
+  ]);
+});
+
+test('exchanges 1 and 7 on the Pélog bonang for barang', () => {
+  expect(describeRows('bonangBarung', 'pelog', { ...PHONE, isBarang: true })).toEqual([
+    '4, 6, 5, 3, 2, 7, low 1',
+    '1, low 7, low 2, low 3, low 5, low 6, low 4',
   ]);
 });
 

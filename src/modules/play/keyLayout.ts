@@ -4,7 +4,7 @@ import type { Tuning } from '../instruments/tuning';
 import { getKeys, type Key, type PlacedKey, type Stand } from './keys';
 import { layOutBars } from './layOutBars';
 import { layOutDrums } from './layOutDrums';
-import { layOutBonang, layOutGongs } from './layOutGongs';
+import { layOutBonang, layOutGongs, type BonangOrder } from './layOutGongs';
 import { containsPoint, insetRect, type Rect } from './rect';
 
 /** How an instrument is built, which decides how it is laid out and drawn. */
@@ -29,7 +29,7 @@ const SLIDE_INSET = 0.15;
 
 const LAYOUT_FUNCTIONS: Record<
   Construction,
-  (keys: readonly Key[], area: Rect, tuning: Tuning) => Stand[]
+  (keys: readonly Key[], area: Rect, bonangOrder: BonangOrder) => Stand[]
 > = {
   saron: layOutBars,
   gender: layOutBars,
@@ -44,12 +44,15 @@ interface LayoutOptions {
   readonly instrument: InstrumentId;
   readonly tuning: Tuning;
   readonly articulation?: Articulation;
+  /** Sets a Pélog bonang out for barang instead of bem. */
+  readonly isBarang?: boolean;
   readonly width: number;
   readonly height: number;
 }
 
 export function layOutKeys(options: LayoutOptions): KeyLayout {
-  const { instrument, tuning, articulation, width, height } = options;
+  const { instrument, tuning, articulation, isBarang, width, height } = options;
+  const pelogOrder = isBarang ? 'barang' : 'bem';
   const construction = BOXED_KETTLES.includes(instrument)
     ? 'kenong'
     : INSTRUMENTS[instrument].family;
@@ -58,7 +61,7 @@ export function layOutKeys(options: LayoutOptions): KeyLayout {
   const stands = LAYOUT_FUNCTIONS[construction](
     getKeys(instrument, tuning, articulation),
     area,
-    tuning,
+    tuning === 'pelog' ? pelogOrder : tuning,
   );
   const keys = stands.flatMap(stand => stand.keys);
   return { instrument, construction, width, height, frameHeight, stands, keys };

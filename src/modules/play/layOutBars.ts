@@ -8,7 +8,7 @@ import {
   type Rect,
 } from './rect';
 
-const MIN_BAR_WIDTH = 30;
+const MIN_BAR_WIDTH = 32;
 const MIN_ROW_HEIGHT = 50;
 /** The saron family, with at most this many keys, is never divided. */
 const MAX_UNDIVIDED_KEY_COUNT = 11;
@@ -28,11 +28,17 @@ function getWidestRowWeight(rows: readonly (readonly Key[])[]): number {
   return Math.max(...rows.map(row => sumWeights(getWeights(row))));
 }
 
+/** An octave starts at a change of octave dot, or on the degree of the lowest key. */
+function isOctaveStart(keys: readonly Key[], index: number): boolean {
+  const { degree, octave } = keys[index].note;
+  return octave !== keys[index - 1].note.octave || degree === keys[0].note.degree;
+}
+
 /** Divides `keys` at octave boundaries into `rowCount` rows, as evenly as possible. */
 function divideByOctave(keys: readonly Key[], rowCount: number): (readonly Key[])[] {
   let bestRows = [keys];
   for (let index = 1; rowCount > 1 && index < keys.length; index++) {
-    if (keys[index].note.octave !== keys[index - 1].note.octave) {
+    if (isOctaveStart(keys, index)) {
       const rows = [keys.slice(0, index), ...divideByOctave(keys.slice(index), rowCount - 1)];
       if (getWidestRowWeight(rows) < getWidestRowWeight(bestRows)) {
         bestRows = rows;

@@ -27,7 +27,7 @@ export function layOutDrums(keys: readonly Key[], area: Rect): Stand[] {
   const [nearLeft, nearRight] = splitIntoColumns(nearRow, [1, 1]);
   return [
     placeDrum('ageng', nearRight, 0.92),
-    placeDrum('ketipung', nearLeft, 0.68),
-    placeDrum('ciblon', farRow, 0.74),
+    placeDrum('ketipung', nearLeft, 0.8),
+    placeDrum('ciblon', farRow, 0.82),
   ];
 }

@@ -1,13 +1,16 @@
 import { splitIntoChunks } from '../../utils/arrays';
 import { compareNotes } from '../instruments/note';
-import type { Tuning } from '../instruments/tuning';
 import { parseSteps } from '../notation/parseSteps';
 import type { Key, PlacedKey, Stand } from './keys';
 import { centerRect, splitIntoColumns, splitIntoRows, type Rect } from './rect';
 
-/** The far row, then the near row. Pélog is in bem order; Sléndro starts with the silent keys. */
-const BONANG_ROWS: Record<Tuning, readonly string[]> = {
-  pelog: ['4 6 5 3 2 1, 7', '7, 1 2, 3, 5, 6, 4,'],
+/** Players exchange the Pélog bonang's 1 and 7 kettles for a piece in barang. */
+export type BonangOrder = 'bem' | 'barang' | 'slendro';
+
+/** The far row, then the near row. Sléndro starts with the silent keys. */
+const BONANG_ROWS: Record<BonangOrder, readonly string[]> = {
+  bem: ['4 6 5 3 2 1, 7', '7, 1 2, 3, 5, 6, 4,'],
+  barang: ['4 6 5 3 2 7 1,', '1 7, 2, 3, 5, 6, 4,'],
   slendro: ["4 6 5 3 2 1' 2'", '7 1 2, 3, 5, 6, 1,'],
 };
 
@@ -31,8 +34,8 @@ function splitIntoCells(row: Rect, keys: readonly unknown[]): Rect[] {
 }
 
 /** Lays the kettles out in the two rows of a real bonang. */
-export function layOutBonang(keys: readonly Key[], area: Rect, tuning: Tuning): Stand[] {
-  const rows = BONANG_ROWS[tuning].map(notation =>
+export function layOutBonang(keys: readonly Key[], area: Rect, order: BonangOrder): Stand[] {
+  const rows = BONANG_ROWS[order].map(notation =>
     parseSteps(notation).flatMap(note =>
       keys.filter(key => note && compareNotes(key.note, note) === 0),
     ),

@@ -4,7 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { colors, fonts, MIN_TOUCH_SIZE, radii, spacing } from '../../components/theme';
+import {
+  colors,
+  CONTROL_FONT_SCALE,
+  fonts,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import { settingsChanged } from '../../modules/settings/settingsSlice';
@@ -31,7 +38,12 @@ export function FirstRunHint(): ReactElement | null {
         Tap the keys to play. Start the wheel, and tap a beat to reshape it.
       </Text>
       <Touchable label="Hear a piece" onPress={openPiece} style={styles.link}>
-        <Text variant="caption" color={colors.accent} style={styles.linkText}>
+        <Text
+          variant="caption"
+          color={colors.accent}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          style={styles.linkText}
+        >
           Hear a piece
         </Text>
       </Touchable>

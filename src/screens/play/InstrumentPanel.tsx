@@ -1,7 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { InstrumentView } from '../../components/instruments/InstrumentView';
-import { MeasuredArea } from '../../components/instruments/MeasuredArea';
+import { InstrumentArea } from '../../components/instruments/InstrumentArea';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { colors, CONTROL_FONT_SCALE, spacing } from '../../components/theme';
@@ -41,17 +40,8 @@ export function InstrumentPanel(): ReactElement {
 
   return (
     <>
-      <MeasuredArea>
-        {size => (
-          <InstrumentView
-            instrument={instrument}
-            articulation={articulation}
-            onStrike={handleStrike}
-            {...size}
-          />
-        )}
-      </MeasuredArea>
-      <View style={styles.caption}>
+      <InstrumentArea instrument={instrument} articulation={articulation} onStrike={handleStrike} />
+      <View style={[styles.caption, hasArticulations && styles.tightCaption]}>
         <View style={[styles.texts, !hasArticulations && styles.textRow]}>
           <Text {...textProps} color={colors.secondaryText} style={styles.role}>
             {width >= NAMED_CAPTION_MIN_WIDTH ? `${name} · ${role}` : capitalizeText(role)}
@@ -83,6 +73,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
+  tightCaption: { paddingVertical: spacing.xs },
   texts: { flex: 1 },
   textRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   role: { flexShrink: 1 },

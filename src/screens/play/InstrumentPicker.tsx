@@ -1,5 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '../../components/Chip';
 import { colors, spacing } from '../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../context/store';
@@ -19,10 +20,21 @@ export function InstrumentPicker(): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const instrumentIds = [...new Set<InstrumentId>([...MAIN_INSTRUMENT_IDS, selectedId])];
 
-  const revealLastChip = (): void => {
-    if (selectedId === instrumentIds.at(-1)) {
-      scrollView.current?.scrollToEnd({ animated: false });
+  // The selected chip stays in view, also after a rotation or a choice from the sheet.
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [chipCenters, setChipCenters] = useState<Partial<Record<InstrumentId, number>>>({});
+  const selectedCenter = chipCenters[selectedId];
+  const isAnimated = !useReducedMotion();
+  useEffect(() => {
+    if (selectedCenter !== undefined && viewportWidth > 0) {
+      const x = Math.max(0, selectedCenter - viewportWidth / 2);
+      scrollView.current?.scrollTo({ x, animated: isAnimated });
     }
+  }, [selectedCenter, viewportWidth, isAnimated]);
+
+  const recordChipCenter = (id: InstrumentId, event: LayoutChangeEvent): void => {
+    const { x, width } = event.nativeEvent.layout;
+    setChipCenters(centers => ({ ...centers, [id]: x + width / 2 }));
   };
 
   return (
@@ -31,16 +43,17 @@ export function InstrumentPicker(): ReactElement {
         ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={revealLastChip}
+        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
       >
         <View role="radiogroup" aria-label="Instrument" style={styles.chips}>
           {instrumentIds.map(id => (
-            <Chip
-              key={id}
-              label={INSTRUMENTS[id].name}
-              isSelected={id === selectedId}
-              onPress={() => dispatch(instrumentSelected(id))}
-            />
+            <View key={id} style={styles.chip} onLayout={event => recordChipCenter(id, event)}>
+              <Chip
+                label={INSTRUMENTS[id].name}
+                isSelected={id === selectedId}
+                onPress={() => dispatch(instrumentSelected(id))}
+              />
+            </View>
           ))}
         </View>
       </ScrollView>
@@ -53,7 +66,6 @@ export function InstrumentPicker(): ReactElement {
           onSelect={id => {
             setIsSheetOpen(false);
             dispatch(instrumentSelected(id));
-            scrollView.current?.scrollToEnd({ animated: false });
           }}
           onClose={() => setIsSheetOpen(false)}
         />
@@ -67,8 +79,9 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
     paddingRight: spacing.sm,
   },
+  // A hit slop does not reach past the parent, so the parent includes it.
+  chip: { paddingVertical: spacing.xs },
   more: { paddingLeft: spacing.sm, borderLeftWidth: 1, borderLeftColor: colors.border },
 });

@@ -25,7 +25,13 @@ export function ShapeSummary({ shape, isEdited, isLarge }: Props): ReactElement 
 
   if (!isLarge) {
     return (
-      <Text {...textProps} variant="caption" color={colors.secondaryText} style={styles.compact}>
+      <Text
+        {...textProps}
+        adjustsFontSizeToFit={formDescription !== undefined}
+        variant="caption"
+        color={colors.secondaryText}
+        style={styles.compact}
+      >
         {formDescription ?? shape.name}
       </Text>
     );

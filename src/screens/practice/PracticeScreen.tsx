@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
-import { InstrumentView } from '../../components/instruments/InstrumentView';
+import { InstrumentArea } from '../../components/instruments/InstrumentArea';
 import { MeasuredArea } from '../../components/instruments/MeasuredArea';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../components/theme';
@@ -10,6 +10,7 @@ import { useBackButton } from '../../components/useBackButton';
 import { CycleWheel } from '../../components/wheel/CycleWheel';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch } from '../../context/store';
+import { isBarang } from '../../modules/kotekan/toneSet';
 import { practiceClosed } from '../../modules/practice/practiceSlice';
 import type { PracticeSession } from '../../modules/practice/session';
 import { NotationStrip } from './NotationStrip';
@@ -43,17 +44,13 @@ export function PracticeScreen({ session }: { session: PracticeSession }): React
           {!isTitleInPanel && <SessionTitle session={session} />}
           <NotationStrip session={session} lesson={lesson} timeline={timeline} result={result} />
           <View style={hasColumns ? styles.fill : { height: instrumentHeight }}>
-            <MeasuredArea>
-              {size => (
-                <InstrumentView
-                  instrument={lesson.track.instrument}
-                  articulation={lesson.track.articulation}
-                  cue={cue}
-                  onStrike={recordStrike}
-                  {...size}
-                />
-              )}
-            </MeasuredArea>
+            <InstrumentArea
+              instrument={lesson.track.instrument}
+              articulation={lesson.track.articulation}
+              isBarang={isBarang(lesson.track.steps)}
+              cue={cue}
+              onStrike={recordStrike}
+            />
           </View>
         </View>
         <ScrollView

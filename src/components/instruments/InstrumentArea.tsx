@@ -1,0 +1,23 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLayout } from '../../context/LayoutProvider';
+import { spacing } from '../theme';
+import { InstrumentView } from './InstrumentView';
+import { MeasuredArea, type Size } from './MeasuredArea';
+
+/** Below this width the keys also take most of the screen's margins. */
+const FULL_MARGIN_MIN_WIDTH = 380;
+
+type Props = Omit<ComponentProps<typeof InstrumentView>, keyof Size>;
+
+/** A playable instrument that fills the free space of its parent. */
+export function InstrumentArea(props: Props): ReactElement {
+  const { width } = useLayout();
+  return (
+    <MeasuredArea style={width < FULL_MARGIN_MIN_WIDTH && styles.widened}>
+      {size => <InstrumentView {...props} {...size} />}
+    </MeasuredArea>
+  );
+}
+
+const styles = StyleSheet.create({ widened: { marginHorizontal: -spacing.md } });
