@@ -69,7 +69,7 @@ test('an edit reaches the engine without restarting playback', async () => {
 test('Javanese imbal drops the Balinese names of the parts', async () => {
   await renderInApp(<KotekanScreen />);
 
-  await pressControls('Imbal', 'As played in Java');
+  await pressControls('Imbal', /^As played in Java,/);
 
   expect(screen.getByLabelText('Barung: rest, 3, rest, 1, rest, 3, rest, 1')).toBeOnTheScreen();
   expect(screen.queryByText(/Polos|Sangsih/)).toBeNull();

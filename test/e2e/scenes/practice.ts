@@ -1,7 +1,7 @@
 import { createLargeComposition, LONG_SHAPE } from '../../largeComposition';
 import { chooseOption, pressButton } from '../fixtures';
 import { openPiece } from '../steps/piece';
-import { practiseComposition, practisePiece, waitForFirstBeat } from '../steps/practice';
+import { practiseComposition, practisePiece, waitForGongan } from '../steps/practice';
 import type { Scene } from './scene';
 
 export const practiceScenes: Scene[] = [
@@ -13,13 +13,14 @@ export const practiceScenes: Scene[] = [
     },
   },
   { name: 'practice-listen', setUp: page => practisePiece(page, 'Kebo Giro', 'Kenong') },
+  { name: 'practice-barang', setUp: page => practisePiece(page, 'Kebo Giro', 'Bonang barung') },
   {
     name: 'practice-result',
     setUp: async page => {
       await practisePiece(page, 'Kebo Giro', 'Saron');
       await chooseOption(page, 'Play along');
       await pressButton(page, 'Play practice');
-      await waitForFirstBeat(page);
+      await waitForGongan(page, 1);
       for (const degree of [6, 5, 3, 2]) {
         await pressButton(page, `Saron ${degree}`);
       }

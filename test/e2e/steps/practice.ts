@@ -22,7 +22,10 @@ export async function practiseComposition(
   await pressButton(page, `Practise ${partName}`);
 }
 
-/** Resolves within one frame of the end of the lead-in, which a locator's polling cannot do. */
-export async function waitForFirstBeat(page: Page) {
-  await page.waitForFunction(() => /Gongan \d+ of \d+/.test(document.body.textContent));
+/** Resolves within one frame of the gongan's start, which a locator's polling cannot do. */
+export async function waitForGongan(page: Page, gonganNumber: number) {
+  await page.waitForFunction(
+    label => document.body.textContent.includes(label),
+    `Gongan ${gonganNumber} of `,
+  );
 }
