@@ -24,7 +24,7 @@ export interface NotesLine {
   lowColumns: readonly number[];
 }
 
-export interface ClassifiedLines {
+interface ClassifiedLines {
   readonly notesLines: readonly NotesLine[];
   readonly asides: readonly Aside[];
   /** The lines of words before the first notes, as typed. */
@@ -59,7 +59,7 @@ export function classifyLines(source: string): ClassifiedLines {
 
   const plainLines = sourceLines.map(removeDecoration);
   const lines = markListNumbers(plainLines.map(normalizeLine));
-  const melodyPart = findMelodyPart(lines.filter(line => /:|^\W*\w+\W*$/.test(line)));
+  const melodyPart = findMelodyPart(lines);
 
   lines.forEach((line, index) => {
     const lineNumber = index + 1;
@@ -86,7 +86,7 @@ export function classifyLines(source: string): ClassifiedLines {
       return setAside('title', sourceText);
     }
     if (STROKE_LINE.test(line) && line.trim() !== 'gong') {
-      hasSectionContent ||= section === 'otherPart';
+      section = section === 'otherPart' ? 'melody' : section;
       return setAside('strokes');
     }
 

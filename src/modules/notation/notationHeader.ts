@@ -17,7 +17,7 @@ import type { Tuning } from '../instruments/tuning';
 import { normalizeLine } from './normalizeLine';
 
 /** The settings of a track that notation carries. */
-export type NotatedVoice = Pick<Track, 'instrument' | 'octave' | 'articulation' | 'octaveDoubling'>;
+type NotatedVoice = Pick<Track, 'instrument' | 'octave' | 'articulation' | 'octaveDoubling'>;
 
 /** What the lines above the notes say. A field is undefined if they do not say. */
 export interface NotationHeader {
@@ -42,6 +42,8 @@ export const FIELD_NAMES = {
   octaveDoubling: 'Octave doubling',
 } as const;
 
+const FIELD_LINE = new RegExp(`^(${Object.values(FIELD_NAMES).join('|')})\\s*:`, 'i');
+
 const STROKE_LETTERS: Record<Stroke, string> = { gong: 'G', kenong: 'N', kempul: 'P', kethuk: 't' };
 
 const FORM_WORDS: readonly (readonly [Cycle, RegExp])[] = [
@@ -62,7 +64,7 @@ const TUNING_WORDS: readonly (readonly [Tuning, RegExp])[] = [
 const NAME_END = /[,:([]|\s[-–]\s|\s(laras|p[eé]log|pl|sl[eé]ndro|sl)\b/i;
 
 export function isFieldLine(line: string): boolean {
-  return Object.values(FIELD_NAMES).some(name => readField([line], name) !== undefined);
+  return FIELD_LINE.test(line);
 }
 
 function readField(lines: readonly string[], name: string): string | undefined {

@@ -15,12 +15,18 @@ const SECTION_LABELS: readonly (readonly [Section, RegExp])[] = [
 ];
 /** The instruments that may each have a line for the same beats of the melody. */
 const MELODY_PART = /^\W*(bal(?=ungan|\b)|saron( ?[12](?=\s*:))?|demung|slent)/;
+/** A label whose notes follow its colon, or start the next line. */
+const LABELLED_NOTES = /^[^:\n]{1,20}[:\n][^a-z1-7]*[1-7]/;
 const DRUM_BUKA = /^\W*buk[ao]\W+(by )?(kendh?ang|drum)/;
-const PART_NAME_SUFFIX = /^\W*(barung|p[ae]nerus|kalih|ciblon|part)?\W*$/;
+/** Words about a part, in brackets or with a verb, which are not the heading of its notes. */
+const PART_REMARK =
+  /^\s*\(.*\)\s*$|\b(masuk|mlebu|mulai|berhenti|enters?|starts?|stops?|joins?|plays?|comes?|only|saja)\b[^:]*$/;
 
 /** Returns the part that holds the melody: the balungan if a line names it, else the first named. */
-export function findMelodyPart(labels: readonly string[]): string | undefined {
-  const parts = labels.flatMap(label => label.match(MELODY_PART)?.[1] ?? []);
+export function findMelodyPart(lines: readonly string[]): string | undefined {
+  const parts = lines
+    .filter((line, index) => LABELLED_NOTES.test(`${line}\n${lines[index + 1] ?? ''}`))
+    .flatMap(line => line.match(MELODY_PART)?.[1] ?? []);
   return parts.includes('bal') ? 'bal' : parts.at(0);
 }
 
@@ -40,13 +46,11 @@ export function findHeadingSection(
   line: string,
   melodyPart: string | undefined,
 ): Section | undefined {
-  const isPartRemark =
-    OTHER_PART.test(line) &&
-    !/:\s*$/.test(line) &&
-    !PART_NAME_SUFFIX.test(line.replace(OTHER_PART, ''));
   // A buka on the drum has no line of notes.
   if (DRUM_BUKA.test(line)) {
     return 'melody';
   }
-  return isPartRemark ? undefined : findSection(line, melodyPart);
+  return OTHER_PART.test(line) && PART_REMARK.test(line)
+    ? undefined
+    : findSection(line, melodyPart);
 }

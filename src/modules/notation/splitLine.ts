@@ -3,7 +3,7 @@ import { blankOut } from './removeDecoration';
 import { findRepeat, REPEAT_SIGN, type Repeat } from './repeatSigns';
 
 /** A normalized line, divided into its notes and the words around them. */
-export interface LineParts {
+interface LineParts {
   /** The words, tag or number before the notes; the whole line if it has no notes. */
   readonly label: string;
   /** The notes at their original columns, or '' if there are none. */
@@ -98,7 +98,7 @@ function removeCommonSigns(text: string): string {
         (enclosed ?? spaced).padEnd(mark.length),
       )
       // "2-1-2-3" is a gatra of four notes, and so is "2, 1, 2, 3", since a low 1 is rare.
-      .replace(/(?<!\S)[1-7](-[1-7]){3}(?!\S)/g, gatra => gatra.replace(/-/g, ' '))
+      .replace(/^[\s|]*([1-7](-[1-7]){3}[\s|]*)+$/, notes => notes.replace(/-/g, ' '))
       .replace(/^\s*(?=.*1,)([1-7], )+[1-7]\s*$/, notes => notes.replace(/,/g, ' '))
       // Up to two underscores are double bars. More are rests.
       .replace(/^(?=.*\d)([^_]*_){3}.*/, notes => notes.replace(/_/g, '.'))

@@ -11,7 +11,7 @@ export interface Token {
   stroke?: Modifier['stroke'];
 }
 
-export interface TokenizedText {
+interface TokenizedText {
   readonly tokens: Token[];
   readonly unreadableSymbols: string[];
 }
