@@ -1,14 +1,14 @@
 import type { Step } from '../../modules/composition/track';
 
 /** A line over the written steps from `firstIndex` to `lastIndex`, which halves their length. */
-export interface Beam {
+interface Beam {
   readonly firstIndex: number;
   readonly lastIndex: number;
   /** 0 halves a beat, 1 halves a half. */
   readonly level: number;
 }
 
-export interface Rhythm {
+interface Rhythm {
   /** The steps that get a symbol. The others are rests that only extend the one before. */
   readonly writtenIndexes: readonly number[];
   readonly beams: readonly Beam[];

@@ -9,7 +9,7 @@ import { getCirclePath, getStrokeMarkPath } from './paths';
 import type { Phrase } from './phrase';
 
 /** One line of notation. Every shape of one colour is in one SVG path. */
-export interface Engraving {
+interface Engraving {
   readonly symbols: readonly { readonly x: number; readonly text: string }[];
   readonly restPath: string;
   readonly octaveDotPath: string;

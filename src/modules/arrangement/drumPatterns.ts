@@ -3,7 +3,7 @@ import { areCyclesEqual, type Cycle } from '../cycle/cycleShape';
 import { LADRANG, LANCARAN } from '../cycle/forms';
 import { KENDHANG_STROKES } from '../instruments/kendhang';
 
-export interface DrumPattern {
+interface DrumPattern {
   readonly subdivision: Subdivision;
   /** One gongan, end-aligned. */
   readonly strokes: readonly Step[];

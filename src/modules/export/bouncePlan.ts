@@ -12,13 +12,13 @@ const SHORTEST_STEP_BEATS = 1 / Math.max(...SUBDIVISIONS);
 const WAV_HEADER_BYTE_COUNT = 44;
 const BYTES_PER_FRAME = 4;
 
-export interface Stem {
+interface Stem {
   readonly fileName: string;
   readonly trackIds: readonly string[];
 }
 
 /** Everything about the audio export and the stems that is known before rendering. */
-export interface BouncePlan extends Omit<BounceRequest, 'outputs'> {
+interface BouncePlan extends Omit<BounceRequest, 'outputs'> {
   readonly stems: readonly Stem[];
   readonly durationSeconds: number;
   /** The size of the mix, and of each stem. */
@@ -70,7 +70,7 @@ export function planBounce(job: ExportJob): BouncePlan {
   };
 }
 
-export interface BouncePaths {
+interface BouncePaths {
   readonly mixPath?: string;
   readonly stemDirectory?: string;
 }

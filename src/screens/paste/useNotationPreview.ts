@@ -10,7 +10,7 @@ import {
   type NotationReading,
 } from '../../modules/notation/readNotation';
 
-export interface PreviewChoices extends NotationChoices {
+interface PreviewChoices extends NotationChoices {
   readonly cycle?: CycleShape;
   readonly isMelodyOnly?: boolean;
 }

@@ -16,7 +16,7 @@ import {
 } from './midiNotes';
 import { encodeMidiFile, MidiTrackWriter } from './midiWriter';
 
-export interface MidiExport {
+interface MidiExport {
   readonly bytes: Uint8Array;
   /** For the user, if the channels ran out. */
   readonly warning: string | null;
