@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useMemo } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, type DerivedValue } from 'react-native-reanimated';
@@ -41,7 +41,8 @@ export const InstrumentView = memo(function PlayableInstrument(props: Props) {
   const { playSample } = useServices().audioEngine;
   const playWhenLoaded = useSamplePlayer();
   const dispatch = useAppDispatch();
-  const tuning = useAppSelector(selectTuning);
+  // Deferred, so that the tuning toggle responds before the keys are redrawn.
+  const tuning = useDeferredValue(useAppSelector(selectTuning));
   const loadStatus = useAppSelector(state => selectLoadStatus(state, instrument));
   const isLoaded = loadStatus === 'loaded';
 

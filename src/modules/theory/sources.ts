@@ -6,7 +6,7 @@ export function citeWikipedia(title: string): Source {
 
 export const SOURCES = {
   allMusicGamelan: { title: 'Gamelan', publisher: 'AllMusic' },
-  balineseGamelan: { title: 'Balinese gamelan', publisher: 'Lukisan Wayang Kaca blog' },
+  balineseGamelan: { title: 'Balinese gamelan', publisher: 'lukisanwayangkaca.blogspot.com' },
   groveGender: { title: 'Gender', publisher: 'Grove Dictionary of Music' },
   groveKendang: { title: 'Kendang', publisher: 'Grove Dictionary of Music' },
   koizumiSlenthem: {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,8 +5,8 @@ import { useSoundingIndex } from '../../components/kotekan/useSoundingIndex';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { TabBackHandler } from '../../components/TabBackHandler';
 import { spacing } from '../../components/theme';
-import { useBackButton } from '../../components/useBackButton';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../context/store';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { useSamplePlayer } from '../../context/useSamplePlayer';
@@ -50,7 +49,6 @@ export function CellEditor({ position, isSpacious }: Props): ReactElement {
   const closeKeypad = (): void => {
     dispatch(keypadClosed());
   };
-  useBackButton(closeKeypad, useIsFocused() && canCloseKeypad);
 
   const playStep = (stepIndex: number): void => {
     const sample = findCellSample(selectLabPattern(store.getState()), stepIndex, tuning);
@@ -102,6 +100,7 @@ export function CellEditor({ position, isSpacious }: Props): ReactElement {
           onDone={canCloseKeypad ? closeKeypad : undefined}
         />
       )}
+      {canCloseKeypad && <TabBackHandler onBack={closeKeypad} />}
       {warning && <Notice text={warning} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InstrumentArea } from '../../components/instruments/InstrumentArea';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -19,8 +19,9 @@ const NAMED_CAPTION_MIN_WIDTH = 380;
 export function InstrumentPanel(): ReactElement {
   const dispatch = useAppDispatch();
   const { width, isLarge } = useLayout();
-  const instrument = useAppSelector(state => state.play.instrument);
-  const articulation = useAppSelector(state => state.play.articulation);
+  // Deferred, so that the picker responds before the instrument is drawn.
+  const instrument = useDeferredValue(useAppSelector(state => state.play.instrument));
+  const articulation = useDeferredValue(useAppSelector(state => state.play.articulation));
   const tuning = useAppSelector(selectTuning);
 
   // The last note is forgotten when the keys under it change.

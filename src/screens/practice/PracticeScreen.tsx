@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { InstrumentArea } from '../../components/instruments/InstrumentArea';
 import { MeasuredArea } from '../../components/instruments/MeasuredArea';
 import { Screen } from '../../components/Screen';
+import { TabBackHandler } from '../../components/TabBackHandler';
 import { spacing } from '../../components/theme';
-import { useBackButton } from '../../components/useBackButton';
 import { CycleWheel } from '../../components/wheel/CycleWheel';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch } from '../../context/store';
@@ -29,7 +28,6 @@ export function PracticeScreen({ session }: { session: PracticeSession }): React
   const closePractice = (): void => {
     dispatch(practiceClosed());
   };
-  useBackButton(closePractice, useIsFocused());
 
   const hasColumns = isShort && isWide;
   const hasCardRow = isLarge && width > height * 0.8;
@@ -39,6 +37,7 @@ export function PracticeScreen({ session }: { session: PracticeSession }): React
   const isTitleInPanel = height < TITLE_ON_TOP_MIN_HEIGHT;
   return (
     <Screen title={<BackButton destination="Play" onPress={closePractice} />}>
+      <TabBackHandler onBack={closePractice} />
       <View style={[styles.body, hasColumns && styles.row]}>
         <View style={[styles.stage, hasColumns && styles.stageColumn]}>
           {!isTitleInPanel && <SessionTitle session={session} />}

@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { BackButton } from '../../components/BackButton';
 import { Screen } from '../../components/Screen';
-import { useBackButton } from '../../components/useBackButton';
+import { TabBackHandler } from '../../components/TabBackHandler';
 import { useAppSelector } from '../../context/store';
 import { ArticleList } from './ArticleList';
 import { ArticleView } from './ArticleView';
@@ -13,7 +12,6 @@ export function TheoryScreen(): ReactElement {
   const articleId = useAppSelector(state => state.theory.articleId);
   const openArticle = useOpenArticle();
   const openList = (): void => openArticle(null);
-  useBackButton(openList, useIsFocused() && articleId !== null);
 
   return articleId === null ? (
     <Screen title="Theory">
@@ -21,6 +19,7 @@ export function TheoryScreen(): ReactElement {
     </Screen>
   ) : (
     <Screen title={<BackButton destination="Theory" onPress={openList} />}>
+      <TabBackHandler onBack={openList} />
       <ArticleView key={articleId} articleId={articleId} />
     </Screen>
   );

@@ -48,11 +48,6 @@ export function TuningIllustration({ width }: { width: number }): ReactElement {
           <PhraseButton key={tuning} tuning={tuning} />
         ))}
       </View>
-      <View style={styles.axis}>
-        <ScaleColumn tuning="pelog" side="left" {...columnProps} />
-        <PianoKeys />
-        <ScaleColumn tuning="slendro" side="right" {...columnProps} />
-      </View>
       <Text
         variant="caption"
         color={colors.secondaryText}
@@ -63,6 +58,11 @@ export function TuningIllustration({ width }: { width: number }): ReactElement {
           ? `${TUNING_NAMES[struck.tuning]} ${describeSample(struck.sample)}`
           : 'Tap a bar. Piano keys run up the middle.'}
       </Text>
+      <View style={styles.axis}>
+        <ScaleColumn tuning="pelog" side="left" {...columnProps} />
+        <PianoKeys />
+        <ScaleColumn tuning="slendro" side="right" {...columnProps} />
+      </View>
     </Card>
   );
 }
