@@ -40,3 +40,13 @@ test('keeps the text after leaving the screen', async ({ page }) => {
 
   await expect(page.getByRole('textbox', { name: 'Your notation' })).toHaveValue('.6.5 .3.2');
 });
+
+test('leads back to the Library after opening from Compose', async ({ page }) => {
+  await openTab(page, 'Compose');
+  await pressButton(page, 'Composition actions');
+  await page.getByRole('dialog').getByText('Paste notation').click();
+
+  await page.getByRole('button', { name: /Back to Library/ }).click();
+
+  await expect(page.getByText('No saved compositions')).toBeVisible();
+});

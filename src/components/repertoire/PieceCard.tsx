@@ -29,7 +29,7 @@ export const PieceCard = memo(function Card({ piece, isTile, onPress }: Props) {
         <PieceBackdrop piece={piece} />
         <View style={styles.tileContent}>
           <MiniWheel cycle={piece.form.shape} size={112} />
-          <Text variant="heading" style={styles.tileTitle}>
+          <Text variant="heading" maxFontSizeMultiplier={1.2} style={styles.tileTitle}>
             {piece.name}
           </Text>
           <Text variant="caption">{piece.tagline}</Text>

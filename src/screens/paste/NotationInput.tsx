@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function NotationInput({ text, onChange }: Props): ReactElement {
-  const { isLarge } = useLayout();
+  const { isLarge, isShort } = useLayout();
   const showMessage = useShowMessage();
   const clearText = (): void => {
     onChange('');
@@ -45,7 +45,7 @@ export function NotationInput({ text, onChange }: Props): ReactElement {
         autoCorrect={false}
         spellCheck={false}
         smartInsertDelete={false}
-        style={[styles.input, isLarge && styles.largeInput]}
+        style={[styles.input, isLarge && styles.largeInput, isShort && styles.shortInput]}
       />
     </View>
   );
@@ -62,4 +62,6 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   largeInput: { height: 340 },
+  // Leaves room for a problem or a doubt below it.
+  shortInput: { height: 112 },
 });

@@ -39,9 +39,9 @@ export function ReadingChoices({ preview }: { preview: NotationPreview }): React
   const { header, possibleStyles } = reading;
 
   return (
-    <Card style={styles.card}>
+    <>
       {possibleStyles.length > 1 && (
-        <View role="radiogroup" aria-label="Reading" style={styles.styles}>
+        <View role="radiogroup" aria-label="Reading" style={styles.chips}>
           {possibleStyles.map(style => (
             <Chip
               key={style.name}
@@ -52,37 +52,39 @@ export function ReadingChoices({ preview }: { preview: NotationPreview }): React
           ))}
         </View>
       )}
-      <ChoiceHeader title="Form" isChosen={!!choices.cycle} isInText={!!header.cycle} />
-      <CyclePicker
-        shapeId={(choices.cycle ?? findBuiltinShape(reading.cycle))?.id ?? null}
-        onChange={cycle => choose({ cycle })}
-      />
-      <ChoiceHeader title="Tuning" isChosen={!!choices.tuning} isInText={!!header.tuning} />
-      <SegmentedControl
-        label="Tuning of this piece"
-        options={TUNING_OPTIONS}
-        value={reading.tuning}
-        onChange={tuning => {
-          choose({ tuning });
-          dispatch(settingsChanged({ tuning }));
-        }}
-        style={styles.tuning}
-      />
-      {record && (
-        <SwitchRow
-          label="Arrange for the ensemble"
-          description={arrangeProblem ?? 'Adds the other players’ parts.'}
-          isOn={!arrangeProblem && !choices.isMelodyOnly}
-          disabled={arrangeProblem !== null}
-          onChange={isOn => choose({ isMelodyOnly: !isOn })}
+      <Card style={styles.card}>
+        <ChoiceHeader title="Form" isChosen={!!choices.cycle} isInText={!!header.cycle} />
+        <CyclePicker
+          shapeId={(choices.cycle ?? findBuiltinShape(reading.cycle))?.id ?? null}
+          onChange={cycle => choose({ cycle })}
         />
-      )}
-    </Card>
+        <ChoiceHeader title="Tuning" isChosen={!!choices.tuning} isInText={!!header.tuning} />
+        <SegmentedControl
+          label="Tuning of this piece"
+          options={TUNING_OPTIONS}
+          value={reading.tuning}
+          onChange={tuning => {
+            choose({ tuning });
+            dispatch(settingsChanged({ tuning }));
+          }}
+          style={styles.tuning}
+        />
+        {record && (
+          <SwitchRow
+            label="Arrange for the ensemble"
+            description={arrangeProblem ?? 'Adds the other players’ parts.'}
+            isOn={!arrangeProblem && !choices.isMelodyOnly}
+            disabled={arrangeProblem !== null}
+            onChange={isOn => choose({ isMelodyOnly: !isOn })}
+          />
+        )}
+      </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  styles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tuning: { marginBottom: spacing.xs },
 });
