@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   GestureDetector,
@@ -36,15 +36,15 @@ export function Slider({
   color = colors.accent,
   style,
 }: Props): ReactElement {
-  const [travel, setTravel] = useState(0);
+  const travel = useRef(1);
   const gestureId = useRef('');
   const minimum = isCentered ? -1 : 0;
 
-  const getOffset = (of: number): number => ((of - minimum) / (1 - minimum)) * travel;
+  const getPercent = (of: number): number => (100 * (of - minimum)) / (1 - minimum);
   const changeValue = (next: number): void =>
     onChange(Math.round(clamp(next, minimum, 1) * 100) / 100, gestureId.current);
   const moveThumb = ({ x }: { x: number }): void =>
-    changeValue(minimum + ((x - THUMB_SIZE / 2) / travel) * (1 - minimum));
+    changeValue(minimum + ((x - THUMB_SIZE / 2) / travel.current) * (1 - minimum));
   const beginGesture = (): void => {
     gestureId.current = createUuid();
   };
@@ -59,9 +59,9 @@ export function Slider({
   const tap = useTapGesture({ runOnJS: true, maxDistance: 8, onActivate: moveThumb });
   const gesture = useCompetingGestures(pan, tap);
 
-  const fill = {
-    left: Math.min(getOffset(0), getOffset(value)),
-    width: Math.abs(getOffset(value) - getOffset(0)),
+  const fill: ViewStyle = {
+    left: `${Math.min(getPercent(0), getPercent(value))}%`,
+    width: `${Math.abs(getPercent(value) - getPercent(0))}%`,
     backgroundColor: color,
   };
   return (
@@ -78,13 +78,15 @@ export function Slider({
             changeValue(value + direction * SCREEN_READER_STEP);
           },
         })}
-        onLayout={event => setTravel(Math.max(1, event.nativeEvent.layout.width - THUMB_SIZE))}
+        onLayout={event => {
+          travel.current = Math.max(1, event.nativeEvent.layout.width - THUMB_SIZE);
+        }}
         style={[styles.slider, style]}
       >
         <View style={styles.track}>
           <View style={[styles.fill, fill]} />
+          <View style={[styles.thumb, { left: `${getPercent(value)}%` }]} />
         </View>
-        <View style={[styles.thumb, { left: getOffset(value) }]} />
       </View>
     </GestureDetector>
   );
@@ -101,6 +103,8 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', height: TRACK_HEIGHT, borderRadius: radii.round },
   thumb: {
     position: 'absolute',
+    top: (TRACK_HEIGHT - THUMB_SIZE) / 2,
+    marginLeft: -THUMB_SIZE / 2,
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radii.round,
