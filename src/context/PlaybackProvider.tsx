@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Transport } from '../modules/playback/transport';
+import { useShowMessage } from './MessageProvider';
 import { useServices } from './ServicesContext';
 import { useAppSelector, useAppStore, type AppState } from './store';
 import { useRequiredContext } from './useRequiredContext';
@@ -35,10 +36,12 @@ export function PlaybackProvider({ children }: PropsWithChildren): ReactElement 
   const store = useAppStore();
   const isPlaying = useAppSelector(state => state.playback.status === 'playing');
   const position = useSharedValue<number | null>(null);
-  const playback = useMemo(
-    () => ({ transport: new Transport<AppState>(audioEngine, store), position }),
-    [audioEngine, store, position],
-  );
+  const showMessage = useShowMessage();
+  const playback = useMemo(() => {
+    const reportLoadFailure = (): void =>
+      showMessage('An instrument could not be loaded. Stop and play to try again.');
+    return { transport: new Transport<AppState>(audioEngine, store, reportLoadFailure), position };
+  }, [audioEngine, store, position, showMessage]);
   useEffect(() => playback.transport.connect(), [playback]);
 
   return (

@@ -34,6 +34,8 @@ export class Transport<State extends WithPlayback> {
   constructor(
     private readonly audioEngine: AudioEngine,
     private readonly store: TransportStore<State>,
+    /** Called when an instrument that joins during playback fails to load. */
+    private readonly onLoadFailure?: () => void,
   ) {}
 
   /** Starts following the store and the engine. Returns the function that disconnects. */
@@ -65,7 +67,7 @@ export class Transport<State extends WithPlayback> {
     source.schedule = source.selectSchedule(this.store.getState());
     this.audioEngine.startPlayback(source.schedule);
     this.store.dispatch(transportChanged({ sourceId, status: 'playing' }));
-    this.loadNewInstruments(source.schedule);
+    void this.loadNewInstruments(source.schedule);
     return true;
   }
 
@@ -98,13 +100,15 @@ export class Transport<State extends WithPlayback> {
     if (schedule !== this.source.schedule) {
       this.source.schedule = schedule;
       this.audioEngine.scheduleEvents(schedule);
-      this.loadNewInstruments(schedule);
+      void this.loadNewInstruments(schedule);
     }
   }
 
-  private loadNewInstruments(schedule: Schedule): void {
+  private async loadNewInstruments(schedule: Schedule): Promise<void> {
     const state = this.store.getState();
     const instruments = getScheduleInstruments(schedule).filter(id => !selectLoadStatus(state, id));
-    void this.store.dispatch(loadInstruments(instruments));
+    if (!(await this.store.dispatch(loadInstruments(instruments)))) {
+      this.onLoadFailure?.();
+    }
   }
 }
