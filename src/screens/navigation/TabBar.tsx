@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Library from 'lucide-react-native/icons/library';
 import Piano from 'lucide-react-native/icons/piano';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Icon } from '../../components/icon';
 import { Text } from '../../components/Text';
@@ -21,14 +21,31 @@ const TAB_ICONS: Record<keyof TabRoutes, Icon> = {
   Library,
 };
 
+const TabFace = memo(function Face({
+  name,
+  isSelected,
+}: {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+}): ReactElement {
+  const TabIcon = TAB_ICONS[name];
+  const color = isSelected ? colors.accent : colors.secondaryText;
+  return (
+    <>
+      <TabIcon size={22} color={color} strokeWidth={1.8} />
+      <Text variant="caption" color={color} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+        {name}
+      </Text>
+    </>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { isShort } = useLayout();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
-        const color = isSelected ? colors.accent : colors.secondaryText;
-        const TabIcon = TAB_ICONS[route.name as keyof TabRoutes];
         const selectTab = (): void => {
           // A nested stack listens to this event to return to its first screen.
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -45,10 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={selectTab}
             style={[styles.tab, isShort && styles.shortTab]}
           >
-            <TabIcon size={22} color={color} strokeWidth={1.8} />
-            <Text variant="caption" color={color} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
-              {route.name}
-            </Text>
+            <TabFace name={route.name as keyof TabRoutes} isSelected={isSelected} />
           </Touchable>
         );
       })}

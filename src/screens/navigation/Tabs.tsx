@@ -10,6 +10,7 @@ import { PasteNotationScreen } from '../paste/PasteNotationScreen';
 import { PieceScreen } from '../piece/PieceScreen';
 import { PlayScreen } from '../play/PlayScreen';
 import { TheoryScreen } from '../theory/TheoryScreen';
+import { DeferredScreen } from './DeferredScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -25,6 +26,16 @@ function renderScreen({ children }: { children: ReactElement }): ReactElement {
   return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
 
+function renderTab({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
+  return <DeferredScreen title={route.name}>{renderScreen({ children })}</DeferredScreen>;
+}
+
 function LibraryStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreen}>
@@ -37,7 +48,7 @@ function LibraryStack(): ReactElement {
 
 export const Tabs = memo(function TabNavigator({ hasTheoryTab }: { hasTheoryTab: boolean }) {
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar} screenLayout={renderScreen}>
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar} screenLayout={renderTab}>
       <Tab.Screen name="Play" component={PlayScreen} />
       <Tab.Screen name="Kotekan" component={KotekanScreen} />
       <Tab.Screen name="Compose" component={ComposeScreen} />
