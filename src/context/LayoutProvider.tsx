@@ -19,7 +19,7 @@ export interface Layout extends Size {
   readonly isLarge: boolean;
 }
 
-export function getLayout({ width, height }: Size): Layout {
+function getLayout({ width, height }: Size): Layout {
   const isWide = width >= WIDE_MIN_WIDTH;
   const isShort = height <= SHORT_MAX_HEIGHT;
   return { width, height, isWide, isShort, isLarge: isWide && !isShort };

@@ -8,11 +8,14 @@ import { useAppSelector } from './store';
 /** The audible position in the schedule, in beats. null while stopped. */
 export type PlaybackPosition = DerivedValue<number | null>;
 
-/** Returns the position for animations. It is null unless `sourceId` holds the transport. */
-export function usePlaybackPosition(sourceId: string): PlaybackPosition {
+/**
+ * Returns the position for animations. It is null unless `sourceId` holds the transport and the
+ * caller is visible, so that a hidden tab does no work per frame.
+ */
+export function usePlaybackPosition(sourceId: string, { isVisible = true } = {}): PlaybackPosition {
   const { position } = usePlayback();
   const isPlaying = useAppSelector(state => selectTransportStatus(state, sourceId) === 'playing');
-  return useDerivedValue(() => (isPlaying ? position.get() : null));
+  return useDerivedValue(() => (isPlaying && isVisible ? position.get() : null));
 }
 
 /**

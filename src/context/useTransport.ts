@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { selectTransportStatus, type TransportStatus } from '../modules/playback/playbackSlice';
 import type { ScheduleSelector } from '../modules/playback/transport';
 import { useShowMessage } from './MessageProvider';
@@ -38,5 +38,8 @@ export function useTransport(
   );
   useEffect(() => (stopsOnUnmount ? stop : undefined), [stop, stopsOnUnmount]);
 
-  return { status, start, stop, toggle: status === 'stopped' ? start : stop };
+  return useMemo(
+    () => ({ status, start, stop, toggle: status === 'stopped' ? start : stop }),
+    [status, start, stop],
+  );
 }

@@ -12,6 +12,7 @@ import {
   chooseSubdivision,
   chooseTrackAction,
   enterNotes,
+  getContour,
   getStep,
   getSteps,
   openInCompose,
@@ -102,7 +103,7 @@ test('acceptance 7: Undo after Randomize all restores the grid exactly', async (
   await openInCompose(page, DUET);
   const expectedGrid = await readGrid();
 
-  await pressButton(page, 'Randomize all');
+  await pressButton(page, 'Random');
   await expect.poll(readGrid).not.toEqual(expectedGrid);
   await pressButton(page, 'Undo');
 
@@ -115,7 +116,9 @@ test('the keypad writes a melody step by step', async ({ page }) => {
 
   await enterNotes(page, '.6.5');
 
-  expect((await readSteps(page, 'Saron')).slice(0, 5)).toEqual(['rest', '6', 'rest', '5', 'rest']);
+  await expect
+    .poll(async () => (await readSteps(page, 'Saron')).slice(0, 5))
+    .toEqual(['rest', '6', 'rest', '5', 'rest']);
 });
 
 test('a long press clears a step', async ({ page }) => {
@@ -165,7 +168,9 @@ test('notes that Sléndro lacks are flagged, counted and replaced in one tap', a
   await pressButton(page, 'Replace');
 
   await expect(page.getByText('unused in Sléndro')).toBeHidden();
-  expect((await readSteps(page, 'Saron')).slice(0, 3)).toEqual(['high 1', '3', 'high 1']);
+  await expect
+    .poll(async () => (await readSteps(page, 'Saron')).slice(0, 3))
+    .toEqual(['high 1', '3', 'high 1']);
 });
 
 test('a duplicated gongan is shown, with the same notes', async ({ page }) => {
@@ -195,6 +200,7 @@ test('the selected step stays in view as the keypad advances', async ({ page }) 
   await page.setViewportSize({ width: 320, height: 568 });
   await openInCompose(page, createLargeComposition(1), { shapes: [LONG_SHAPE] });
 
+  await getContour(page, 'Saron').click();
   await getStep(page, 'Saron', 200).click();
   await enterNotes(page, '1');
 

@@ -116,17 +116,17 @@ test('a step is edited and undone in the smallest panel', async ({ page }) => {
 
   await getStep(page, 'Saron', 2).click();
   await pressButton(page, 'Enter 3');
-  expect((await readSteps(page, 'Saron')).slice(0, 2)).toEqual(['6', '3']);
+  await expect(getStep(page, 'Saron', 2)).toHaveAccessibleName('Saron step 2, 3');
 
   await pressButton(page, 'Undo');
-  expect((await readSteps(page, 'Saron')).slice(0, 2)).toEqual(['6', 'rest']);
+  await expect(getStep(page, 'Saron', 2)).toHaveAccessibleName('Saron step 2, rest');
 });
 
 test('the dice leave the library’s composition as it was', async ({ page }) => {
   await openInPlugin(page, STUDY);
   const savedSteps = await readSteps(page, 'Saron');
   await pressButton(page, 'Randomize all');
-  expect(await readSteps(page, 'Saron')).not.toEqual(savedSteps);
+  await expect.poll(() => readSteps(page, 'Saron')).not.toEqual(savedSteps);
 
   await pressButton(page, 'Composition: Study');
   await pressCompositionRow(page, 'Study');

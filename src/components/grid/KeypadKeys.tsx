@@ -19,6 +19,8 @@ interface Props {
   octave: number;
   /** The selected step, whose key is highlighted. */
   currentStep: Step;
+  /** Wraps eight keys into two rows, where one row would make them too narrow. */
+  hasTwoRows?: boolean;
   onEnter: (step: Step) => void;
 }
 
@@ -55,7 +57,8 @@ function KeyFace({
 }
 
 /** The keypad's row of keys: the instrument's notes, then a rest. */
-export function KeypadKeys({ voice, tuning, octave, currentStep, onEnter }: Props): ReactElement {
+export function KeypadKeys(props: Props): ReactElement {
+  const { voice, tuning, octave, currentStep, hasTwoRows = false, onEnter } = props;
   const { instrument } = voice;
   const { hasSinglePitch } = INSTRUMENTS[instrument];
   const silentDegrees = getSilentDegrees(voice, tuning);
@@ -68,18 +71,17 @@ export function KeypadKeys({ voice, tuning, octave, currentStep, onEnter }: Prop
     (hasSinglePitch || currentStep.degree === note.degree) &&
     (!isMelodic(instrument) || currentStep.octave === note.octave);
 
+  const keyStyle = [styles.key, hasTwoRows ? styles.wrappedKey : styles.singleRowKey];
+
   return (
-    <View style={styles.keys}>
+    <View style={[styles.keys, hasTwoRows && styles.twoRows]}>
       {notes.map(note => (
         <Touchable
           key={note.degree}
           label={`Enter ${hasSinglePitch ? 'strike' : describeInstrumentNote(instrument, note)}`}
           disabled={silentDegrees.includes(note.degree)}
           onPress={() => onEnter(note)}
-          style={[
-            styles.key,
-            isCurrent(note) && { backgroundColor: getInstrumentColor(instrument) },
-          ]}
+          style={[keyStyle, isCurrent(note) && { backgroundColor: getInstrumentColor(instrument) }]}
         >
           <KeyFace
             voice={voice}
@@ -88,7 +90,7 @@ export function KeypadKeys({ voice, tuning, octave, currentStep, onEnter }: Prop
           />
         </Touchable>
       ))}
-      <Touchable label="Enter rest" onPress={() => onEnter(null)} style={styles.key}>
+      <Touchable label="Enter rest" onPress={() => onEnter(null)} style={keyStyle}>
         <View style={styles.rest} />
       </Touchable>
     </View>
@@ -97,8 +99,10 @@ export function KeypadKeys({ voice, tuning, octave, currentStep, onEnter }: Prop
 
 const styles = StyleSheet.create({
   keys: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
+  twoRows: { flexWrap: 'wrap' },
+  singleRowKey: { flex: 1 },
+  wrappedKey: { flexGrow: 1, flexBasis: '22%' },
   key: {
-    flex: 1,
     height: 46,
     alignItems: 'center',
     justifyContent: 'center',

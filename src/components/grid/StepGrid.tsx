@@ -8,15 +8,18 @@ import {
 } from 'react-native-gesture-handler';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { getSilentDegrees } from '../../modules/composition/silentNotes';
-import type { Step, Track } from '../../modules/composition/track';
+import type { Track } from '../../modules/composition/track';
 import type { Tuning } from '../../modules/instruments/tuning';
 import { colors } from '../theme';
 import { findCellIndex, getCellOrigin, getCellRadius, type GridLayout } from './gridLayout';
+import { getNoteState } from './noteAppearance';
 import { Playhead } from './Playhead';
-import { StepCell, type NoteState } from './StepCell';
+import { StepCell } from './StepCell';
+import { StepContour } from './StepContour';
 
 const LONG_PRESS_MS = 450;
 const MAX_TAP_DISTANCE = 10;
+const MIN_SYMBOL_WIDTH = 7;
 const RING_OFFSET = 3;
 const PLAYHEAD_COLOR = 'rgba(255, 228, 168, 0.3)';
 
@@ -96,30 +99,37 @@ export function StepGrid(props: Props): ReactElement {
   const gesture = useCompetingGestures(tap, longPress);
 
   const silentDegrees = getSilentDegrees(track, props.tuning);
-  const getNoteState = (step: Step): NoteState => {
-    if (step && silentDegrees.includes(step.degree)) {
-      return 'silent';
-    }
-    return step && !props.isAudible ? 'muted' : 'audible';
-  };
+  const steps = track.steps.slice(firstIndex, firstIndex + layout.cellCount);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={{ height: layout.height }}>
-        {track.steps.slice(firstIndex, firstIndex + layout.cellCount).map((step, cellIndex) => (
-          <StepCell
-            key={cellIndex}
+        {layout.cellWidth < MIN_SYMBOL_WIDTH ? (
+          <StepContour
             layout={layout}
-            cellIndex={cellIndex}
-            step={step}
-            noteState={getNoteState(step)}
+            steps={steps}
             instrument={track.instrument}
             trackName={props.trackName}
-            isSelected={cellIndex === selectedCellIndex}
-            onPress={pressCell}
-            onClear={clearCell}
+            silentDegrees={silentDegrees}
+            isAudible={props.isAudible}
+            onActivate={() => pressCell(0)}
           />
-        ))}
+        ) : (
+          steps.map((step, cellIndex) => (
+            <StepCell
+              key={cellIndex}
+              layout={layout}
+              cellIndex={cellIndex}
+              step={step}
+              noteState={getNoteState(step, silentDegrees, props.isAudible)}
+              instrument={track.instrument}
+              trackName={props.trackName}
+              isSelected={cellIndex === selectedCellIndex}
+              onPress={pressCell}
+              onClear={clearCell}
+            />
+          ))
+        )}
         {props.isAudible && (
           <Playhead
             layout={layout}

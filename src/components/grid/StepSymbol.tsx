@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { INSTRUMENTS, type InstrumentId } from '../../modules/instruments/instruments';
 import { getKendhangStroke } from '../../modules/instruments/kendhang';
 import type { Note } from '../../modules/instruments/note';
+import { describeInstrumentNote } from '../../modules/instruments/samples';
 import { NoteLabel } from '../NoteLabel';
 import { Text } from '../Text';
 import { fonts, radii } from '../theme';
@@ -16,6 +17,17 @@ interface Props {
   width: number;
   fontSize: number;
   color: string;
+}
+
+/** Returns a note's spoken name. It includes any abbreviation shown, for voice control. */
+export function describeStepSymbol(instrument: InstrumentId, note: Note, width: number): string {
+  if (INSTRUMENTS[instrument].hasSinglePitch) {
+    return 'strike';
+  }
+  const name = describeInstrumentNote(instrument, note);
+  return instrument === 'kendhang' && width < MIN_STROKE_NAME_WIDTH
+    ? `${name}, ${getKendhangStroke(note.degree).symbol}`
+    : name;
 }
 
 /** A note as its player reads it: a digit, a drum stroke, or a disc for a one-pitch gong. */

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { getBeatStrokes, type Cycle } from '../../modules/cycle/cycleShape';
 import { StrokeGlyph } from '../wheel/StrokeGlyph';
-import { getCellOrigin, getGridLayout } from './gridLayout';
+import { getCellOrigin, getGridLayout, type GridLayout } from './gridLayout';
 import { Playhead } from './Playhead';
 
 const ROW_HEIGHT = 18;
@@ -18,13 +18,33 @@ interface Props {
   position: PlaybackPosition;
 }
 
-/** The cycle's strokes, one above each beat of the step grids. */
-export const StrokeRuler = memo(function Ruler({
+const RulerGlyphs = memo(function Glyphs({
   cycle,
+  layout,
   width,
-  gonganIndex,
-  position,
-}: Props): ReactElement {
+}: Pick<Props, 'cycle' | 'width'> & { layout: GridLayout }): ReactElement {
+  return (
+    <View>
+      <Svg width={width} height={layout.height}>
+        {getBeatStrokes(cycle).map((stroke, index) => {
+          const { left, top } = getCellOrigin(layout, index);
+          return (
+            <StrokeGlyph
+              key={index}
+              stroke={stroke}
+              x={left + layout.cellWidth / 2}
+              y={top + ROW_HEIGHT / 2}
+              size={Math.min(ROW_HEIGHT, layout.cellWidth)}
+            />
+          );
+        })}
+      </Svg>
+    </View>
+  );
+});
+
+/** The cycle's strokes, one above each beat of the step grids. */
+export function StrokeRuler({ cycle, width, gonganIndex, position }: Props): ReactElement {
   const layout = useMemo(
     () =>
       getGridLayout({ width, beatCount: cycle.beats, subdivision: 1, size: 'compact' }, ROW_HEIGHT),
@@ -38,24 +58,9 @@ export const StrokeRuler = memo(function Ruler({
         position={position}
         color={PLAYHEAD_COLOR}
       />
-      <View>
-        <Svg width={width} height={layout.height}>
-          {getBeatStrokes(cycle).map((stroke, index) => {
-            const { left, top } = getCellOrigin(layout, index);
-            return (
-              <StrokeGlyph
-                key={index}
-                stroke={stroke}
-                x={left + layout.cellWidth / 2}
-                y={top + ROW_HEIGHT / 2}
-                size={Math.min(ROW_HEIGHT, layout.cellWidth)}
-              />
-            );
-          })}
-        </Svg>
-      </View>
+      <RulerGlyphs cycle={cycle} layout={layout} width={width} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ ruler: { alignSelf: 'center' } });

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
@@ -54,17 +54,9 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
     [dispatch, track.id],
   );
 
-  return (
-    <View
-      style={[
-        styles.card,
-        { marginHorizontal: getScreenMargin(pane) },
-        isSelected && {
-          borderColor: getInstrumentColor(track.instrument) + SELECTED_BORDER_ALPHA_HEX,
-        },
-      ]}
-    >
-      {renderHeader(track, name)}
+  // A grid has up to 256 cells, so it renders after the tap has been answered, and interruptibly.
+  const grid = useMemo(
+    () => (
       <StepGrid
         track={track}
         trackName={name}
@@ -77,6 +69,34 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
         onStepPress={handleStepPress}
         onStepClear={handleStepClear}
       />
+    ),
+    [
+      track,
+      name,
+      layout,
+      gonganIndex,
+      tuning,
+      isAudible,
+      selectedStepIndex,
+      position,
+      handleStepPress,
+      handleStepClear,
+    ],
+  );
+  const deferredGrid = useDeferredValue<ReactElement | null>(grid, null);
+
+  return (
+    <View
+      style={[
+        styles.card,
+        { marginHorizontal: getScreenMargin(pane) },
+        isSelected && {
+          borderColor: getInstrumentColor(track.instrument) + SELECTED_BORDER_ALPHA_HEX,
+        },
+      ]}
+    >
+      {renderHeader(track, name)}
+      {deferredGrid ?? <View style={{ height: layout.height }} />}
     </View>
   );
 });

@@ -12,8 +12,8 @@ import { TrackCard, type RenderTrackHeader } from './TrackCard';
 import { CARD_HEADER_HEIGHT, getCardHeight, getTrackGridLayout } from './trackLayout';
 import { useScrollToReveal, type Span } from './useScrollToReveal';
 
-/** Viewports of cards to keep mounted: the visible one, and one on each side. */
-const WINDOW_SIZE = 3;
+/** Viewports of cards to keep mounted: the visible one, and half of one on each side. */
+const WINDOW_SIZE = 2;
 
 interface Props {
   /** Scrolls with the tracks. */
@@ -55,7 +55,7 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
       {...scrollProps}
       data={tracks}
       initialNumToRender={3}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={3}
       windowSize={WINDOW_SIZE}
       getItemLayout={(_, index) => ({
         index,

@@ -1,8 +1,5 @@
 import type { InstrumentId } from '../instruments/instruments';
 
-/** The most tracks that the engine accepts in one schedule. */
-export const MAX_SCHEDULE_TRACK_COUNT = 24;
-
 /**
  * What an event fades when it starts.
  * - `track`: every voice that its track started at an earlier beat.

@@ -11,7 +11,7 @@ import {
 } from './pluginSlice';
 import { encodeProgram } from './program';
 
-export const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 100;
 
 /** Keeps a panel's store and its processor in step: edits go down, status and restores come up. */
 export class InstanceLink {

@@ -5,9 +5,11 @@ import { createLargeComposition, LONG_SHAPE } from '../../../test/largeCompositi
 import { renderInApp } from '../../../test/renderInApp';
 import { StepGrid } from '../../components/grid/StepGrid';
 import { StepSymbol } from '../../components/grid/StepSymbol';
+import { LayoutProvider } from '../../context/LayoutProvider';
 import { compositionOpened } from '../../modules/composition/compositionSlice';
 import { customShapesChanged } from '../../modules/cycle/cycleShapesSlice';
 import { selectTracks } from '../../modules/editor/editorSelectors';
+import { selectSummaries } from '../../modules/library/librarySlice';
 import { getSample } from '../../modules/instruments/samples';
 import { ComposeScreen } from './ComposeScreen';
 
@@ -16,6 +18,7 @@ jest.mock('../../components/grid/StepGrid', () => ({
   StepGrid: jest.fn(jest.requireActual('../../components/grid/StepGrid').StepGrid),
 }));
 jest.mock('../../components/grid/StepSymbol', () => ({
+  ...jest.requireActual('../../components/grid/StepSymbol'),
   StepSymbol: jest.fn(jest.requireActual('../../components/grid/StepSymbol').StepSymbol),
 }));
 
@@ -29,11 +32,14 @@ jest.useFakeTimers();
 
 async function renderCompose(
   composition = createPiece([createNotatedTrack(), createNotatedTrack('gambang')]),
+  width = 750,
 ) {
   const { store, services } = await renderInApp(
-    <Tab.Navigator screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Compose" component={ComposeScreen} />
-    </Tab.Navigator>,
+    <LayoutProvider width={width} height={1334}>
+      <Tab.Navigator screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Compose" component={ComposeScreen} />
+      </Tab.Navigator>
+    </LayoutProvider>,
   );
   await act(async () => {
     store.dispatch(customShapesChanged([LONG_SHAPE]));
@@ -127,6 +133,17 @@ test('a screen reader can clear a step', async () => {
   expect(screen.getByLabelText('Saron step 2, rest')).toBeOnTheScreen();
 });
 
+test('a screen reader opens a row too dense for digits into cells', async () => {
+  await renderCompose(
+    createPiece([createNotatedTrack('gambang', '1235'.repeat(16), { subdivision: 4 })]),
+    320,
+  );
+
+  await runStepAction('Gambang steps, 64 notes');
+
+  expect(screen.getByLabelText('Gambang step 1, 1')).toBeSelected();
+});
+
 describe('during playback', () => {
   test('an edit reaches the engine without a restart', async () => {
     const { audioEngine } = await renderCompose();
@@ -158,6 +175,17 @@ describe('during playback', () => {
     expect(screen.getByLabelText('Gongan 1')).toBeChecked();
   });
 
+  test('an added instrument that fails to load is reported', async () => {
+    const { audioEngine } = await renderCompose();
+    await pressControl('Play composition');
+    jest.spyOn(audioEngine, 'loadSamples').mockRejectedValue(new Error('read failed'));
+    await pressControl('Add an instrument');
+
+    await pressControl(/^Demung/);
+
+    expect(screen.getByText(/^An instrument could not be loaded/)).toBeOnTheScreen();
+  });
+
   test('opening another composition stops the previous one', async () => {
     const { audioEngine, store } = await renderCompose();
     await pressControl('Play composition');
@@ -187,4 +215,34 @@ test('a failure to share the notation is reported', async () => {
   await pressControl('Share as notation');
 
   expect(screen.getByText('The notation could not be shared. Try again.')).toBeOnTheScreen();
+});
+
+test('Save a copy adds the composition to the library under a new name', async () => {
+  const { store } = await renderCompose();
+  await pressControl('Composition actions');
+  await pressControl('Save a copy');
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Second take');
+  await act(async () => fireEvent(screen.getByLabelText('Name'), 'submitEditing'));
+
+  expect(selectSummaries(store.getState())).toMatchObject([{ name: 'Second take' }]);
+});
+
+test('Share file sends a .laras file', async () => {
+  const { share } = await renderCompose();
+  await pressControl('Composition actions');
+
+  await pressControl(/^Share file,/);
+
+  expect(JSON.stringify(share.shareFiles.mock.calls)).toContain('.laras');
+});
+
+test('Arrange from melody adds parts after the melody', async () => {
+  const { store } = await renderCompose(createPiece([createNotatedTrack()]));
+  await pressControl('Saron options');
+  await pressControl(/^Arrange from melody,/);
+
+  await pressControl(/^Add \d+ parts$/);
+
+  expect(selectTracks(store.getState()).length).toBeGreaterThan(1);
 });

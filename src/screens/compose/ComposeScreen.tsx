@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppSelector } from '../../context/store';
@@ -27,14 +28,17 @@ export function ComposeScreen(): ReactElement {
   const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
   const openCount = useAppSelector(state => state.editor.openCount);
   const transport = useTransport(EDITOR_SOURCE_ID, selectEditorSchedule);
-  const position = usePlaybackPosition(EDITOR_SOURCE_ID);
+  const position = usePlaybackPosition(EDITOR_SOURCE_ID, { isVisible: useIsFocused() });
 
   // Opening another composition stops the previous one.
   useEffect(() => transport.stop, [transport.stop, openCount]);
 
   const isHeaderFixed = height >= FIXED_HEADER_MIN_HEIGHT || !hasTracks;
   const isToolbarInHeader = isShort && width >= HEADER_TOOLBAR_MIN_WIDTH;
-  const header = <CompositionHeader position={position} onOpenSheet={setSheet} />;
+  const header = useMemo(
+    () => <CompositionHeader position={position} onOpenSheet={setSheet} />,
+    [position],
+  );
   const toolbar = <Toolbar transport={transport} isInHeader={isToolbarInHeader} />;
 
   return (

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { colors } from '../../components/theme';
@@ -19,7 +19,11 @@ interface Props {
 }
 
 /** The track list with Compose's own track headers, and the button that adds a track. */
-export function ComposeTrackList({ header, position, onOpenSheet }: Props): ReactElement {
+export const ComposeTrackList = memo(function List({
+  header,
+  position,
+  onOpenSheet,
+}: Props): ReactElement {
   const isFull = useAppSelector(state => selectTracks(state).length >= MAX_TRACK_COUNT);
   const renderTrackHeader = useCallback<RenderTrackHeader>(
     (track, name) => (
@@ -57,4 +61,4 @@ export function ComposeTrackList({ header, position, onOpenSheet }: Props): Reac
       renderTrackHeader={renderTrackHeader}
     />
   );
-}
+});

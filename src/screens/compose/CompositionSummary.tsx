@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Save from 'lucide-react-native/icons/save';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -24,7 +24,11 @@ const DETAIL_PROPS = {
 } as const;
 
 /** The composition's name and form, with Save, Export and the menu. */
-export function CompositionSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
+export const CompositionSummary = memo(function Summary({
+  onOpenSheet,
+}: {
+  onOpenSheet: OpenSheet;
+}): ReactElement {
   const pane = useLayout();
   const { saveOpenComposition } = useLibraryActions();
   const name = useAppSelector(state => selectComposition(state).name);
@@ -78,7 +82,7 @@ export function CompositionSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }):
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 2 },

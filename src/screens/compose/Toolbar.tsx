@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Dices from 'lucide-react-native/icons/dices';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/PlayButton';
 import { TempoControl } from '../../components/TempoControl';
@@ -27,14 +27,55 @@ interface Props {
   isInHeader: boolean;
 }
 
-export function Toolbar({ transport, isInHeader }: Props): ReactElement {
+// These controls subscribe for themselves, so that an edit does not render the whole toolbar.
+
+function CompositionTempo(): ReactElement {
+  const dispatch = useAppDispatch();
+  const tempo = useAppSelector(state => selectComposition(state).tempo);
+  return (
+    <TempoControl
+      tempo={tempo}
+      onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))}
+    />
+  );
+}
+
+function UndoButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const editLabel = useAppSelector(state => state.composition.undoEntries.at(-1)?.label);
+  return (
+    <ToolButton
+      icon={Undo2}
+      label="Undo"
+      accessibilityHint={editLabel}
+      disabled={editLabel === undefined}
+      onPress={() => dispatch(editUndone())}
+    />
+  );
+}
+
+function RedoButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const editLabel = useAppSelector(state => state.composition.redoEntries.at(-1)?.label);
+  return (
+    <ToolButton
+      icon={Redo2}
+      label="Redo"
+      accessibilityHint={editLabel}
+      disabled={editLabel === undefined}
+      onPress={() => dispatch(editRedone())}
+    />
+  );
+}
+
+export const Toolbar = memo(function ComposeToolbar({
+  transport,
+  isInHeader,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const pane = useLayout();
-  const tempo = useAppSelector(state => selectComposition(state).tempo);
   const isBaseMuted = useAppSelector(state => selectComposition(state).baseMuted);
   const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
-  const undoLabel = useAppSelector(state => state.composition.undoEntries.at(-1)?.label);
-  const redoLabel = useAppSelector(state => state.composition.redoEntries.at(-1)?.label);
   const isNarrow = isNarrowLayout(pane);
 
   const togglePlayback = (): void => {
@@ -56,10 +97,7 @@ export function Toolbar({ transport, isInHeader }: Props): ReactElement {
         size={isNarrow || pane.isShort ? MIN_TOUCH_SIZE : undefined}
         onPress={togglePlayback}
       />
-      <TempoControl
-        tempo={tempo}
-        onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))}
-      />
+      <CompositionTempo />
       <View style={styles.tools}>
         <ToolButton
           icon={BellOff}
@@ -74,29 +112,17 @@ export function Toolbar({ transport, isInHeader }: Props): ReactElement {
         />
         <ToolButton
           icon={Dices}
-          label="Randomize all"
-          text={isNarrow ? 'Dice' : 'Random'}
+          label={isNarrow ? 'Dice' : 'Random'}
+          description="Randomizes all tracks"
           disabled={!hasTracks}
           onPress={() => dispatch(randomizeTracks(Math.random))}
         />
-        <ToolButton
-          icon={Undo2}
-          label="Undo"
-          accessibilityHint={undoLabel}
-          disabled={undoLabel === undefined}
-          onPress={() => dispatch(editUndone())}
-        />
-        <ToolButton
-          icon={Redo2}
-          label="Redo"
-          accessibilityHint={redoLabel}
-          disabled={redoLabel === undefined}
-          onPress={() => dispatch(editRedone())}
-        />
+        <UndoButton />
+        <RedoButton />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -8,6 +8,7 @@ import {
   addTrack,
   chooseSubdivision,
   chooseTrackAction,
+  getContour,
   getStep,
   openInCompose,
 } from '../steps/compose';
@@ -100,7 +101,9 @@ export const composeScenes: Scene[] = [
         name: 'Gendhing for a long night '.repeat(3).slice(0, 60),
       };
       await openInCompose(page, composition, { shapes: [LONG_SHAPE], isDraftEdited: true });
-      await getStep(page, 'Saron', 1).waitFor();
+      await getContour(page, 'Saron')
+        .or(getStep(page, 'Saron', 1))
+        .waitFor();
     },
   },
 ];

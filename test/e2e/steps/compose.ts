@@ -32,6 +32,11 @@ export function getStep(page: Page, trackName: string, stepNumber: number) {
   return page.getByRole('button', { name: new RegExp(`^${trackName} step ${stepNumber},`) });
 }
 
+/** Locates the drawing that stands for a track's steps while they are too narrow for digits. */
+export function getContour(page: Page, trackName: string) {
+  return page.getByRole('button', { name: new RegExp(`^${trackName} steps,`) });
+}
+
 export function getSteps(page: Page, trackName: string) {
   return page.getByRole('button', { name: new RegExp(`^${trackName} step `) });
 }
