@@ -31,8 +31,7 @@ export function PasteNotationScreen(): ReactElement {
   const { isWide } = useLayout();
   const text = useAppSelector(state => state.notation.pastedText);
   const preview = useNotationPreview(text);
-  const { reading, record } = preview;
-  const isEmpty = text.trim() === '';
+  const { isEmpty, reading, record } = preview;
 
   const changeText = (nextText: string): void => {
     dispatch(pastedTextChanged(nextText));

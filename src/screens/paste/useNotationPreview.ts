@@ -16,6 +16,8 @@ interface PreviewChoices extends NotationChoices {
 }
 
 export interface NotationPreview {
+  /** Whether the text that was read is blank. It lags behind typing, as `reading` does. */
+  readonly isEmpty: boolean;
   readonly reading: NotationReading;
   /** What would be opened. null if the reading has problems. */
   readonly record: CompositionWithShape | null;
@@ -41,6 +43,7 @@ export function useNotationPreview(text: string): NotationPreview {
     const reading = readNotation(deferredText, choices);
     const record = createNotationRecord(reading, choices.cycle);
     return {
+      isEmpty: deferredText.trim() === '',
       reading,
       record: record && !choices.isMelodyOnly ? addEnsemble(record) : record,
       arrangeProblem: record && findMelodyProblem(record.composition.tracks[0], reading.tuning),

@@ -13,4 +13,5 @@ export async function pasteNotation(page: Page, text: string) {
   await openTab(page, 'Library');
   await pressButton(page, 'Paste notation');
   await page.getByRole('textbox', { name: 'Your notation' }).fill(text);
+  await page.getByText('Hear the piece from class').waitFor({ state: text ? 'hidden' : 'visible' });
 }
