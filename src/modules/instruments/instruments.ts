@@ -82,6 +82,6 @@ export const INSTRUMENTS: Record<InstrumentId, Instrument> = {
     pan: 0.3,
     defaultArticulation: 'muted',
   },
-  kempyang: { ...SINGLE_GONG, name: 'Kempyang', role: 'ticks between beats', pan: 0.4 },
+  kempyang: { ...SINGLE_GONG, name: 'Kempyang', role: 'ticks on the odd beats', pan: 0.4 },
   kendhang: { ...RINGING, family: 'kendhang', name: 'Kendhang', role: 'drums the tempo', pan: 0 },
 };
