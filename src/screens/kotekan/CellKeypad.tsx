@@ -5,9 +5,12 @@ import { Button } from '../../components/Button';
 import { KeypadKeys } from '../../components/grid/KeypadKeys';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../components/theme';
+import { useLayout } from '../../context/LayoutProvider';
 import type { Step } from '../../modules/composition/track';
 import type { TrackVoice } from '../../modules/composition/trackRange';
 import type { Tuning } from '../../modules/instruments/tuning';
+
+const SINGLE_ROW_MIN_WIDTH = 380;
 
 interface Props {
   stepIndex: number;
@@ -19,6 +22,7 @@ interface Props {
 }
 
 export function CellKeypad({ stepIndex, voice, tuning, onEnter, onDone }: Props): ReactElement {
+  const { width } = useLayout();
   return (
     <View role="group" aria-label="Keypad" style={styles.keypad}>
       <View style={styles.header}>
@@ -29,7 +33,14 @@ export function CellKeypad({ stepIndex, voice, tuning, onEnter, onDone }: Props)
           <Button variant="plain" size="small" label="Done" onPress={onDone} style={styles.done} />
         )}
       </View>
-      <KeypadKeys voice={voice} tuning={tuning} octave={0} currentStep={null} onEnter={onEnter} />
+      <KeypadKeys
+        voice={voice}
+        tuning={tuning}
+        octave={0}
+        currentStep={null}
+        hasTwoRows={width < SINGLE_ROW_MIN_WIDTH}
+        onEnter={onEnter}
+      />
     </View>
   );
 }
