@@ -31,7 +31,7 @@ export const Playhead = memo(function PlayheadView({ position, beatCount, size, 
   const center = size / 2;
   const tipY = center - radius;
   return (
-    <Animated.View aria-hidden renderToHardwareTextureAndroid style={[styles.playhead, sweepStyle]}>
+    <Animated.View aria-hidden style={[styles.playhead, sweepStyle]}>
       <Svg width={size} height={size}>
         {/* SVG has no conic gradient, so the trail is a stack of faint sectors. */}
         {createRange(TRAIL_SECTOR_COUNT).map(index => {
@@ -61,6 +61,5 @@ export const Playhead = memo(function PlayheadView({ position, beatCount, size, 
 });
 
 const styles = StyleSheet.create({
-  // Its own layer, so that turning it repaints nothing else.
-  playhead: { ...StyleSheet.absoluteFill, backfaceVisibility: 'hidden', pointerEvents: 'none' },
+  playhead: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

@@ -66,11 +66,5 @@ export function StrokePulse({ stroke, beatStrokes, geometry, position }: Props):
 }
 
 const styles = StyleSheet.create({
-  pulse: {
-    position: 'absolute',
-    left: 0,
-    top: 0,
-    backfaceVisibility: 'hidden',
-    pointerEvents: 'none',
-  },
+  pulse: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
 });
