@@ -56,7 +56,7 @@ test('a composition whose file is missing is reported, and replaces nothing', as
   await writeMirrorIndex(container, [{ ...composition, name: 'Lost', trackCount: 1 }]);
   const instance = await renderPanel(createInstance(), container);
 
-  await pressButton('Composition: Soré');
+  await pressButton(/^Composition: Soré,/);
   await pressButton(/^Lost,/);
 
   expect(screen.getByText(/could not be read/)).toBeOnTheScreen();

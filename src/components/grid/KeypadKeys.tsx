@@ -5,8 +5,7 @@ import type { Step } from '../../modules/composition/track';
 import { getPlayableNotes, isMelodic, type TrackVoice } from '../../modules/composition/trackRange';
 import { INSTRUMENTS } from '../../modules/instruments/instruments';
 import { getKendhangStroke } from '../../modules/instruments/kendhang';
-import type { Note } from '../../modules/instruments/note';
-import { describeInstrumentNote } from '../../modules/instruments/samples';
+import { describeNote, type Note } from '../../modules/instruments/note';
 import { TUNING_DEGREES, type Tuning } from '../../modules/instruments/tuning';
 import { NoteLabel } from '../NoteLabel';
 import { Text } from '../Text';
@@ -22,6 +21,17 @@ interface Props {
   /** Wraps eight keys into two rows, where one row would make them too narrow. */
   hasTwoRows?: boolean;
   onEnter: (step: Step) => void;
+}
+
+function describeKey({ instrument }: TrackVoice, note: Note): string {
+  if (isMelodic(instrument)) {
+    return describeNote(note);
+  }
+  if (INSTRUMENTS[instrument].hasSinglePitch) {
+    return 'strike';
+  }
+  const { name, symbol } = getKendhangStroke(note.degree);
+  return `${symbol}, ${name}`;
 }
 
 function KeyFace({
@@ -78,7 +88,7 @@ export function KeypadKeys(props: Props): ReactElement {
       {notes.map(note => (
         <Touchable
           key={note.degree}
-          label={`Enter ${hasSinglePitch ? 'strike' : describeInstrumentNote(instrument, note)}`}
+          label={`Enter ${describeKey(voice, note)}`}
           disabled={silentDegrees.includes(note.degree)}
           onPress={() => onEnter(note)}
           style={[keyStyle, isCurrent(note) && { backgroundColor: getInstrumentColor(instrument) }]}

@@ -23,6 +23,9 @@ export function GonganChips({
   const list = useRef<FlatList<number>>(null);
   const [width, setWidth] = useState(0);
   useEffect(() => {
+    if (width === 0) {
+      return;
+    }
     const offset = Math.max(0, (shownIndex + 0.5) * ITEM_WIDTH - width / 2);
     list.current?.scrollToOffset({ offset, animated: false });
   }, [shownIndex, width]);

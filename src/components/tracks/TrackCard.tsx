@@ -84,6 +84,9 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
     ],
   );
   const deferredGrid = useDeferredValue<ReactElement | null>(grid, null);
+  // A rotation cannot wait: the previous grid would not fit the card.
+  const isResized = useDeferredValue(pane) !== pane;
+  const shownGrid = isResized ? grid : deferredGrid;
 
   return (
     <View
@@ -96,7 +99,7 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
       ]}
     >
       {renderHeader(track, name)}
-      {deferredGrid ?? <View style={{ height: layout.height }} />}
+      {shownGrid ?? <View style={{ height: layout.height }} />}
     </View>
   );
 });

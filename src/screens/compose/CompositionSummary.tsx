@@ -9,12 +9,11 @@ import { useLibraryActions } from '../../components/library/useLibraryActions';
 import { Text } from '../../components/Text';
 import { colors, CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { isNarrowLayout } from '../../components/tracks/trackLayout';
-import { useLayout } from '../../context/LayoutProvider';
 import { useAppSelector } from '../../context/store';
 import { selectComposition, selectIsEdited } from '../../modules/composition/compositionSlice';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import type { OpenSheet } from './composeSheet';
+import { useNeedsShortLabels } from './useNeedsShortLabels';
 
 const DETAIL_PROPS = {
   variant: 'caption',
@@ -29,13 +28,12 @@ export const CompositionSummary = memo(function Summary({
 }: {
   onOpenSheet: OpenSheet;
 }): ReactElement {
-  const pane = useLayout();
   const { saveOpenComposition } = useLibraryActions();
   const name = useAppSelector(state => selectComposition(state).name);
   const shape = useAppSelector(selectCycleShape);
   const isEdited = useAppSelector(selectIsEdited);
-  const isNarrow = isNarrowLayout(pane);
-  const cycleText = isNarrow ? shape.name : `${shape.name} · ${shape.beats} beats`;
+  const hasShortLabels = useNeedsShortLabels();
+  const cycleText = hasShortLabels ? shape.name : `${shape.name} · ${shape.beats} beats`;
 
   return (
     <View style={styles.summary}>
@@ -57,7 +55,7 @@ export const CompositionSummary = memo(function Summary({
           </Text>
         </View>
       </Touchable>
-      {isNarrow ? (
+      {hasShortLabels ? (
         <IconButton isFilled icon={Save} label="Save" onPress={() => saveOpenComposition()} />
       ) : (
         <Button

@@ -4,7 +4,14 @@ import { InstrumentPicture } from '../../components/instruments/InstrumentPictur
 import { SectionHeader } from '../../components/SectionHeader';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { colors, fonts, getInstrumentColor, radii, spacing } from '../../components/theme';
+import {
+  colors,
+  CONTROL_FONT_SCALE,
+  fonts,
+  getInstrumentColor,
+  radii,
+  spacing,
+} from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import {
   INSTRUMENTS,
@@ -42,10 +49,19 @@ export function InstrumentSheet({
       <View aria-hidden>
         <InstrumentPicture instrument={instrument} width={76} height={46} />
       </View>
-      <Text variant="caption" color={getInstrumentColor(instrument)} style={styles.name}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        color={getInstrumentColor(instrument)}
+        style={styles.name}
+      >
         {INSTRUMENTS[instrument].name}
       </Text>
-      <Text color={colors.secondaryText} style={styles.role}>
+      <Text
+        color={colors.secondaryText}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        style={styles.role}
+      >
         {INSTRUMENTS[instrument].role}
       </Text>
     </Touchable>

@@ -21,6 +21,7 @@ import { selectTracks } from '../../modules/editor/editorSelectors';
 import { gonganUnpinned } from '../../modules/editor/editorSlice';
 import { randomizeTracks } from '../../modules/editor/trackThunks';
 import { ToolButton } from './ToolButton';
+import { useNeedsShortLabels } from './useNeedsShortLabels';
 
 interface Props {
   transport: TransportControls;
@@ -77,6 +78,7 @@ export const Toolbar = memo(function ComposeToolbar({
   const isBaseMuted = useAppSelector(state => selectComposition(state).baseMuted);
   const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
   const isNarrow = isNarrowLayout(pane);
+  const hasShortLabels = useNeedsShortLabels();
 
   const togglePlayback = (): void => {
     dispatch(gonganUnpinned());
@@ -103,16 +105,16 @@ export const Toolbar = memo(function ComposeToolbar({
           icon={BellOff}
           role="switch"
           label="Mute base"
-          text={isNarrow ? 'Base' : undefined}
+          text={hasShortLabels ? 'Base' : undefined}
           accessibilityHint="Silences the gong, kenong, kempul and kethuk of the cycle"
           aria-checked={isBaseMuted}
           color={isBaseMuted ? colors.danger : undefined}
           onPress={() => dispatch(toggleBaseMuted())}
-          style={!isNarrow && styles.wideTool}
+          style={!hasShortLabels && styles.wideTool}
         />
         <ToolButton
           icon={Dices}
-          label={isNarrow ? 'Dice' : 'Random'}
+          label={hasShortLabels ? 'Dice' : 'Random'}
           description="Randomizes all tracks"
           disabled={!hasTracks}
           onPress={() => dispatch(randomizeTracks(Math.random))}

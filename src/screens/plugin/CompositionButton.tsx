@@ -31,9 +31,15 @@ export function CompositionButton({ wheelPosition, onPress }: Props): ReactEleme
   const isEdited = usePanelSelector(selectIsEdited);
   const hasDetails = useLayout().width >= DETAILS_MIN_WIDTH;
   const details = wheelPosition ? [TUNING_NAMES[tuning]] : [shape.name, `${shape.beats} beats`];
+  const description = (isEdited ? [...details, 'Edited'] : details).join(' · ');
 
   return (
-    <Touchable label={`Composition: ${name}`} onPress={onPress} style={styles.button}>
+    <Touchable
+      label={`Composition: ${name}`}
+      description={description}
+      onPress={onPress}
+      style={styles.button}
+    >
       {wheelPosition && <MiniWheel cycle={shape} size={MIN_TOUCH_SIZE} position={wheelPosition} />}
       <View style={styles.texts}>
         <View style={styles.nameRow}>
@@ -56,7 +62,7 @@ export function CompositionButton({ wheelPosition, onPress }: Props): ReactEleme
             numberOfLines={1}
             maxFontSizeMultiplier={FONT_SCALE}
           >
-            {(isEdited ? [...details, 'Edited'] : details).join(' · ')}
+            {description}
           </Text>
         )}
       </View>

@@ -60,7 +60,7 @@ export const composeScenes: Scene[] = [
     async setUp(page) {
       await openTab(page, 'Compose');
       await addTrack(page, 'Kendhang');
-      for (const stroke of ['dha', 'dhung', 'rest', 'ciblon tak', 'thung']) {
+      for (const stroke of ['b, dha', 'p, dhung', 'rest', 'tc, ciblon tak', 'th, thung']) {
         await pressButton(page, `Enter ${stroke}`);
       }
     },
