@@ -84,9 +84,10 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
     ],
   );
   const deferredGrid = useDeferredValue<ReactElement | null>(grid, null);
-  // A rotation cannot wait: the previous grid would not fit the card.
+  // After a rotation the previous grid would not fit, and note entry changes only two cells.
   const isResized = useDeferredValue(pane) !== pane;
-  const shownGrid = isResized ? grid : deferredGrid;
+  const isEditing = useDeferredValue(isSelected) && isSelected;
+  const shownGrid = isResized || isEditing ? grid : deferredGrid;
 
   return (
     <View

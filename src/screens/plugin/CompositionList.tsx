@@ -2,13 +2,13 @@ import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
-import { PieceWheel } from '../../components/repertoire/PieceWheel';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { MiniWheel } from '../../components/wheel/MiniWheel';
 import { describeSummary } from '../../modules/library/descriptions';
 import { filterByName } from '../../modules/library/search';
 import { describePieceTuning } from '../../modules/repertoire/describePiece';
@@ -116,7 +116,7 @@ export function CompositionList({ onChooseSaved, onChoosePiece }: Props): ReactE
         {PIECES.map(piece => (
           <CompositionRow
             key={piece.id}
-            emblem={<PieceWheel piece={piece} size={MIN_TOUCH_SIZE} />}
+            emblem={<MiniWheel cycle={piece.form.shape} size={MIN_TOUCH_SIZE} />}
             name={piece.name}
             details={`${piece.form.name} · ${describePieceTuning(piece)}`}
             onPress={() => onChoosePiece(piece)}
