@@ -6,6 +6,9 @@ import { Playhead } from './Playhead';
 import { WheelFace } from './WheelFace';
 import { getWheelGeometry } from './wheelGeometry';
 
+/** About one point at the tip of a header's wheel. */
+const STEP_ANGLE = 3;
+
 interface Props {
   cycle: Cycle;
   size: number;
@@ -19,7 +22,13 @@ export const MiniWheel = memo(function MiniWheelView({ cycle, size, position }: 
     <View aria-hidden style={{ width: size, height: size }}>
       <WheelFace cycle={cycle} size={size} hasEmptyBeats={false} />
       {position && (
-        <Playhead position={position} beatCount={cycle.beats} size={size} radius={ringRadius} />
+        <Playhead
+          position={position}
+          beatCount={cycle.beats}
+          size={size}
+          radius={ringRadius}
+          stepAngle={STEP_ANGLE}
+        />
       )}
     </View>
   );

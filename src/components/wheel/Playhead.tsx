@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { createRange } from '../../utils/arrays';
@@ -16,16 +16,29 @@ interface Props {
   size: number;
   /** How far the playhead reaches from the centre. */
   radius: number;
+  /** Turns in steps of this many degrees, so that the frames between them draw nothing. */
+  stepAngle?: number;
 }
 
 /** A line that sweeps the wheel, with a fading trail behind it. */
-export const Playhead = memo(function PlayheadView({ position, beatCount, size, radius }: Props) {
-  const sweepStyle = useAnimatedStyle(() => {
+export const Playhead = memo(function PlayheadView({
+  position,
+  beatCount,
+  size,
+  radius,
+  stepAngle,
+}: Props) {
+  const sweepAngle = useDerivedValue(() => {
     const beats = position.get();
-    return {
-      opacity: beats === null ? 0 : 1,
-      transform: [{ rotate: `${getPlayheadAngle(beats ?? 0, beatCount)}deg` }],
-    };
+    if (beats === null) {
+      return null;
+    }
+    const angle = getPlayheadAngle(beats, beatCount);
+    return stepAngle ? Math.round(angle / stepAngle) * stepAngle : angle;
+  });
+  const sweepStyle = useAnimatedStyle(() => {
+    const angle = sweepAngle.get();
+    return { opacity: angle === null ? 0 : 1, transform: [{ rotate: `${angle ?? 0}deg` }] };
   });
 
   const center = size / 2;
