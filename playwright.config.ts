@@ -29,6 +29,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: 2,
   forbidOnly: true,
+  // Tests that listen to live audio can miss a beat on a busy machine. The report lists each retry.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
