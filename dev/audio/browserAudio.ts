@@ -3,12 +3,12 @@ import { WASM_FILE_NAME } from './wasmCore';
 /** A touch grants permission to play when it ends; a mouse button or a key, when it is pressed. */
 const USER_ACTIVATION_EVENTS = ['pointerdown', 'pointerup', 'keydown'];
 
-export function loadBrowserWasmModule(): Promise<WebAssembly.Module> {
+function loadBrowserWasmModule(): Promise<WebAssembly.Module> {
   return WebAssembly.compileStreaming(fetch(`/${WASM_FILE_NAME}`));
 }
 
 /** Returns a context that the user's next gesture resumes, whenever the browser has suspended it. */
-export function createAudioContext(): AudioContext {
+function createAudioContext(): AudioContext {
   const context = new AudioContext({ latencyHint: 'interactive' });
   function resumeContext(): void {
     if (context.state !== 'running') {
@@ -19,6 +19,25 @@ export function createAudioContext(): AudioContext {
     window.addEventListener(eventType, resumeContext, { capture: true });
   }
   return context;
+}
+
+/** Starts a processor that receives the compiled core, and connects it to the speakers. */
+export async function startCoreWorklet(
+  processorUrl: string,
+  processorName: string,
+): Promise<{ context: AudioContext; module: WebAssembly.Module; node: AudioWorkletNode }> {
+  const context = createAudioContext();
+  const [module] = await Promise.all([
+    loadBrowserWasmModule(),
+    context.audioWorklet.addModule(processorUrl),
+  ]);
+  const node = new AudioWorkletNode(context, processorName, {
+    numberOfInputs: 0,
+    outputChannelCount: [2],
+    processorOptions: { module },
+  });
+  node.connect(context.destination);
+  return { context, module, node };
 }
 
 export function getOutputLatencySeconds(context: AudioContext): number {

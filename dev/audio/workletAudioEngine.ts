@@ -6,12 +6,7 @@ import type {
 } from '../../src/modules/playback/audioEngine';
 import { encodeSchedule } from '../../src/modules/playback/encodeSchedule';
 import type { MemoryFileService } from '../memoryFileService';
-import {
-  createAudioContext,
-  getOutputLatencySeconds,
-  getSmoothContextSeconds,
-  loadBrowserWasmModule,
-} from './browserAudio';
+import { getOutputLatencySeconds, getSmoothContextSeconds, startCoreWorklet } from './browserAudio';
 import processorUrl from './engineProcessor?worker&url';
 import { createInstrumentLoader } from './instrumentLoader';
 import { createMemoryDestination } from './memoryDestination';
@@ -25,17 +20,7 @@ export async function createWorkletAudioEngine(
   readInstrumentFile: ReadInstrumentFile,
   files: MemoryFileService,
 ): Promise<AudioEngine> {
-  const context = createAudioContext();
-  const [module] = await Promise.all([
-    loadBrowserWasmModule(),
-    context.audioWorklet.addModule(processorUrl),
-  ]);
-  const node = new AudioWorkletNode(context, ENGINE_PROCESSOR_NAME, {
-    numberOfInputs: 0,
-    outputChannelCount: [2],
-    processorOptions: { module },
-  });
-  node.connect(context.destination);
+  const { context, module, node } = await startCoreWorklet(processorUrl, ENGINE_PROCESSOR_NAME);
 
   const clock = new WorkletClock();
   const endListeners = new Set<(reason: PlaybackEndReason) => void>();

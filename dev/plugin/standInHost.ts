@@ -2,7 +2,7 @@ import type { InstrumentId } from '../../src/modules/instruments/instruments';
 import { STOPPED_CLOCK } from '../../src/modules/playback/audioEngine';
 import type { PluginInstance } from '../../src/modules/plugin/pluginInstance';
 import { INITIAL_STATUS } from '../../src/modules/plugin/pluginSlice';
-import { createAudioContext, loadBrowserWasmModule } from '../audio/browserAudio';
+import { startCoreWorklet } from '../audio/browserAudio';
 import { createInstrumentLoader } from '../audio/instrumentLoader';
 import type { ReadInstrumentFile } from '../audio/wasmCore';
 import {
@@ -26,17 +26,7 @@ export interface StandInHost {
 export async function createStandInHost(
   readInstrumentFile: ReadInstrumentFile,
 ): Promise<StandInHost> {
-  const context = createAudioContext();
-  const [module] = await Promise.all([
-    loadBrowserWasmModule(),
-    context.audioWorklet.addModule(processorUrl),
-  ]);
-  const node = new AudioWorkletNode(context, HOST_PROCESSOR_NAME, {
-    numberOfInputs: 0,
-    outputChannelCount: [2],
-    processorOptions: { module },
-  });
-  node.connect(context.destination);
+  const { node } = await startCoreWorklet(processorUrl, HOST_PROCESSOR_NAME);
 
   let report: HostReport = {
     status: INITIAL_STATUS,
