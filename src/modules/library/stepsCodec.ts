@@ -5,7 +5,7 @@ import type { Step } from '../composition/track';
 const MAX_DEGREE = 8;
 export const MAX_OCTAVE_OFFSET = 8;
 
-function formatStep(step: Step): string {
+export function formatStep(step: Step): string {
   if (!step) {
     return '.';
   }

@@ -139,3 +139,8 @@ export function classifyLines(source: string): ClassifiedLines {
   });
   return { notesLines, asides, headerLines };
 }
+
+/** Returns the notes of all lines except the buka, as one text. */
+export function joinMelodyNotes(lines: readonly NotesLine[]): string {
+  return lines.map(line => (line.isBuka ? '' : line.notes)).join('');
+}

@@ -1,4 +1,4 @@
-import type { NotesLine } from './classifyLines';
+import { joinMelodyNotes, type NotesLine } from './classifyLines';
 import { NOTATION_STYLES, type NotationStyle } from './notationStyles';
 import { isSeparator } from './tokenize';
 
@@ -7,7 +7,7 @@ import { isSeparator } from './tokenize';
  * Of styles that give those symbols the same meanings, only the first is kept.
  */
 export function findCandidateStyles(lines: readonly NotesLine[]): NotationStyle[] {
-  const melodyText = lines.map(line => (line.isBuka ? '' : line.notes)).join('');
+  const melodyText = joinMelodyNotes(lines);
   const symbols = [...new Set(melodyText)].filter(symbol => !isSeparator(symbol));
 
   const candidates = NOTATION_STYLES.map(style => {

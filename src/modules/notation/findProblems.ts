@@ -3,7 +3,7 @@ import { GATRA_BEAT_COUNT } from '../arrangement/gatra';
 import { MAX_COMPOSITION_BEAT_COUNT } from '../composition/composition';
 import { getBeatStrokes, type Cycle } from '../cycle/cycleShape';
 import { findBuiltinShape } from '../cycle/forms';
-import type { NotesLine } from './classifyLines';
+import { joinMelodyNotes, type NotesLine } from './classifyLines';
 import { getEndBeat, getLastGonganLines, placeTokens, type PlacedLine } from './placeLines';
 import { MAX_BUKA_BEAT_COUNT, type MelodyLine } from './readMelodyLines';
 
@@ -13,7 +13,7 @@ export const TOO_MANY_BEATS_PROBLEM = `This is more than ${MAX_COMPOSITION_BEAT_
 
 /** Whether the digits alone pass the beat limit in every style, so that none needs to be tried. */
 export function hasTooManyNotes(lines: readonly NotesLine[], subdivision: number): boolean {
-  const text = lines.map(line => (line.isBuka ? '' : line.notes)).join('');
+  const text = joinMelodyNotes(lines);
   const notesPerBeat = /[jk]/.test(text) ? 1 / SHORTEST_DURATION : subdivision;
   return (
     text.replace(/\D/g, '').length >

@@ -1,9 +1,10 @@
 import { splitIntoChunks } from '../../utils/arrays';
-import type { Step, Track } from '../composition/track';
+import type { Track } from '../composition/track';
 import { getBeatStrokes, type Cycle } from '../cycle/cycleShape';
 import { findBuiltinShape } from '../cycle/forms';
 import { INSTRUMENTS } from '../instruments/instruments';
 import { TUNING_NAMES, type Tuning } from '../instruments/tuning';
+import { formatStep } from '../library/stepsCodec';
 import { FIELD_NAMES, formatCycle } from './notationHeader';
 
 const GROUP_STEP_COUNT = 4;
@@ -13,10 +14,6 @@ interface Title {
   readonly name: string;
   readonly tuning: Tuning;
   readonly tempo?: number;
-}
-
-function formatStep(step: Step): string {
-  return step ? step.degree + (step.octave > 0 ? "'" : ',').repeat(Math.abs(step.octave)) : '.';
 }
 
 function joinGroups(symbols: readonly string[]): string {
