@@ -1,25 +1,33 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { Button } from '../Button';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { colors, CONTROL_FONT_SCALE, radii, spacing } from '../theme';
 
-/** Most loads finish within the delay and show nothing. Reduced motion would skip the delay. */
-const DELAYED_FADE_IN = FadeIn.delay(300).reduceMotion(ReduceMotion.Never);
+/** Most loads finish within this delay and show nothing. */
+const SHOW_DELAY_MS = 300;
 
 /** Lets touches through, because a key that is struck while loading sounds once it has loaded. */
-export function LoadingOverlay({ name }: { name: string }): ReactElement {
+export function LoadingOverlay({ name }: { name: string }): ReactElement | null {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SHOW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isVisible) {
+    return null;
+  }
+
   return (
-    <Animated.View entering={DELAYED_FADE_IN} style={styles.loading}>
+    <View style={styles.loading}>
       <View style={styles.badge}>
         <Spinner />
         <Text variant="control" maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
           Loading the {name.toLowerCase()}
         </Text>
       </View>
-    </Animated.View>
+    </View>
   );
 }
 
