@@ -34,3 +34,8 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A phone detaches an inactive tab but keeps its layout, which `display: none` would discard. */
+:has(> [role='tablist']) > div > div > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
