@@ -3,6 +3,8 @@ import { useRequiredContext } from './useRequiredContext';
 
 const WIDE_MIN_WIDTH = 600;
 const SHORT_MAX_HEIGHT = 500;
+/** A narrower pane keeps the upright layouts, which scroll, however low it is. */
+const SHORT_MIN_WIDTH = 480;
 
 interface Size {
   readonly width: number;
@@ -21,7 +23,7 @@ export interface Layout extends Size {
 
 function getLayout({ width, height }: Size): Layout {
   const isWide = width >= WIDE_MIN_WIDTH;
-  const isShort = height <= SHORT_MAX_HEIGHT;
+  const isShort = height <= SHORT_MAX_HEIGHT && width >= SHORT_MIN_WIDTH;
   return { width, height, isWide, isShort, isLarge: isWide && !isShort };
 }
 
