@@ -18,7 +18,7 @@ import {
 import { ARTICULATIONS, INSTRUMENT_IDS } from '../instruments/instruments';
 import { TUNINGS } from '../instruments/tuning';
 import type { Settings } from '../settings/settingsSlice';
-import { MAX_OCTAVE_OFFSET, stepsCodec } from './stepsCodec';
+import { MAX_STORED_OCTAVE_OFFSET, stepsCodec } from './stepsCodec';
 
 /** A composition is always stored and shared with its shape, so it opens whatever else is lost. */
 export interface CompositionWithShape {
@@ -68,7 +68,7 @@ const trackSchema: z.ZodType<Track> = z.object({
   volume: z.number().min(0).max(1),
   muted: z.boolean(),
   solo: z.boolean(),
-  octave: z.int().min(-MAX_OCTAVE_OFFSET).max(MAX_OCTAVE_OFFSET),
+  octave: z.int().min(-MAX_STORED_OCTAVE_OFFSET).max(MAX_STORED_OCTAVE_OFFSET),
   pan: z.number().min(-1).max(1),
   articulation: z.enum(ARTICULATIONS),
   octaveDoubling: z.boolean(),

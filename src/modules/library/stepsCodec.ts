@@ -3,7 +3,7 @@ import { createRange } from '../../utils/arrays';
 import type { Step } from '../composition/track';
 
 const MAX_DEGREE = 8;
-export const MAX_OCTAVE_OFFSET = 8;
+export const MAX_STORED_OCTAVE_OFFSET = 8;
 
 export function formatStep(step: Step): string {
   if (!step) {
@@ -13,9 +13,9 @@ export function formatStep(step: Step): string {
 }
 
 const ALL_NOTES = createRange(MAX_DEGREE).flatMap(degreeIndex =>
-  createRange(2 * MAX_OCTAVE_OFFSET + 1).map(octaveIndex => ({
+  createRange(2 * MAX_STORED_OCTAVE_OFFSET + 1).map(octaveIndex => ({
     degree: degreeIndex + 1,
-    octave: octaveIndex - MAX_OCTAVE_OFFSET,
+    octave: octaveIndex - MAX_STORED_OCTAVE_OFFSET,
   })),
 );
 
