@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Icon } from './icon';
+import { IconView, type Icon } from './IconView';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { colors, fonts, MIN_TOUCH_SIZE, radii, spacing } from './theme';
@@ -24,7 +24,7 @@ export function Button({
   label,
   variant = 'secondary',
   size = 'large',
-  icon: ButtonIcon,
+  icon,
   isBusy = false,
   disabled,
   style,
@@ -38,7 +38,11 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor }, style]}
       {...props}
     >
-      {isBusy ? <Spinner color={color} /> : ButtonIcon && <ButtonIcon size={18} color={color} />}
+      {isBusy ? (
+        <Spinner color={color} />
+      ) : (
+        icon && <IconView icon={icon} size={18} color={color} />
+      )}
       <Text variant={size === 'large' ? 'strong' : 'control'} color={color} style={styles.label}>
         {label}
       </Text>

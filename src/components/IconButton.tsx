@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Icon } from './icon';
+import { IconView, type Icon } from './IconView';
 import { colors, MIN_TOUCH_SIZE, radii } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -11,7 +11,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function IconButton({
-  icon: ButtonIcon,
+  icon,
   color = colors.text,
   isFilled = false,
   style,
@@ -19,7 +19,7 @@ export function IconButton({
 }: Props): ReactElement {
   return (
     <Touchable style={[styles.button, isFilled && styles.filled, style]} {...props}>
-      <ButtonIcon size={20} color={color} />
+      <IconView icon={icon} size={20} color={color} />
     </Touchable>
   );
 }

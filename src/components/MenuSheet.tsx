@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Icon } from './icon';
+import type { Icon } from './IconView';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { colors, fonts, spacing } from './theme';

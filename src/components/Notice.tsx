@@ -6,12 +6,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MessageAction } from '../context/MessageProvider';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { IconView } from './IconView';
 import { Text } from './Text';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from './theme';
 
 const TONES = {
-  info: { ToneIcon: Info, color: colors.accent, backgroundColor: colors.accentTint },
-  error: { ToneIcon: CircleAlert, color: colors.danger, backgroundColor: colors.dangerTint },
+  info: { icon: Info, color: colors.accent, backgroundColor: colors.accentTint },
+  error: { icon: CircleAlert, color: colors.danger, backgroundColor: colors.dangerTint },
 };
 
 interface Props {
@@ -24,7 +25,7 @@ interface Props {
 
 /** A message that stays in the layout for as long as it is true. */
 export function Notice({ text, tone = 'info', action, onDismiss, style }: Props): ReactElement {
-  const { ToneIcon, color, backgroundColor } = TONES[tone];
+  const { icon, color, backgroundColor } = TONES[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
@@ -32,7 +33,7 @@ export function Notice({ text, tone = 'info', action, onDismiss, style }: Props)
       style={[styles.notice, { backgroundColor }, style]}
     >
       <View>
-        <ToneIcon size={18} color={color} />
+        <IconView icon={icon} size={18} color={color} />
       </View>
       <Text variant="detail" style={styles.text}>
         {text}

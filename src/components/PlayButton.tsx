@@ -3,6 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TransportStatus } from '../modules/playback/playbackSlice';
+import { IconView } from './IconView';
 import { Spinner } from './Spinner';
 import { colors, radii } from './theme';
 import { Touchable } from './Touchable';
@@ -17,7 +18,6 @@ interface Props {
 }
 
 export function PlayButton({ status, onPress, subject, size = 52, disabled }: Props): ReactElement {
-  const StatusIcon = status === 'stopped' ? Play : Square;
   return (
     <Touchable
       label={`${status === 'stopped' ? 'Play' : 'Stop'} ${subject}`}
@@ -28,7 +28,12 @@ export function PlayButton({ status, onPress, subject, size = 52, disabled }: Pr
       {status === 'loading' ? (
         <Spinner color={colors.textOnAccent} />
       ) : (
-        <StatusIcon size={size * 0.38} color={colors.textOnAccent} fill={colors.textOnAccent} />
+        <IconView
+          icon={status === 'stopped' ? Play : Square}
+          size={size * 0.38}
+          color={colors.textOnAccent}
+          fill={colors.textOnAccent}
+        />
       )}
     </Touchable>
   );

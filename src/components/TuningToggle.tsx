@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../context/store';
 import { TUNING_NAMES, TUNINGS } from '../modules/instruments/tuning';
@@ -7,7 +7,7 @@ import { SegmentedControl } from './SegmentedControl';
 
 export const TUNING_OPTIONS = TUNINGS.map(value => ({ value, label: TUNING_NAMES[value] }));
 
-export function TuningToggle(): ReactElement {
+export const TuningToggle = memo(function Toggle() {
   const dispatch = useAppDispatch();
   const activeTuning = useAppSelector(selectTuning);
   return (
@@ -20,6 +20,6 @@ export function TuningToggle(): ReactElement {
       style={styles.toggle}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ toggle: { width: 152 } });

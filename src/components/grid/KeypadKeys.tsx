@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSilentDegrees } from '../../modules/composition/silentNotes';
 import type { Step } from '../../modules/composition/track';
 import { getPlayableNotes, isMelodic, type TrackVoice } from '../../modules/composition/trackRange';
-import { INSTRUMENTS } from '../../modules/instruments/instruments';
+import { INSTRUMENTS, type InstrumentId } from '../../modules/instruments/instruments';
 import { getKendhangStroke } from '../../modules/instruments/kendhang';
 import { describeNote, type Note } from '../../modules/instruments/note';
 import { TUNING_DEGREES, type Tuning } from '../../modules/instruments/tuning';
@@ -34,19 +34,12 @@ function describeKey({ instrument }: TrackVoice, note: Note): string {
   return `${symbol}, ${name}`;
 }
 
-function KeyFace({
-  voice,
-  note,
-  color,
-}: {
-  voice: TrackVoice;
-  note: Note;
-  color: string;
-}): ReactElement {
-  if (isMelodic(voice.instrument)) {
+const KeyFace = memo(function Face(props: Note & { instrument: InstrumentId; color: string }) {
+  const { instrument, color, ...note } = props;
+  if (isMelodic(instrument)) {
     return <NoteLabel note={note} fontSize={18} color={color} />;
   }
-  if (INSTRUMENTS[voice.instrument].hasSinglePitch) {
+  if (INSTRUMENTS[instrument].hasSinglePitch) {
     return (
       <Text variant="strong" color={color} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
         Strike
@@ -64,7 +57,7 @@ function KeyFace({
       </Text>
     </>
   );
-}
+});
 
 /** The keypad's row of keys: the instrument's notes, then a rest. */
 export function KeypadKeys(props: Props): ReactElement {
@@ -94,8 +87,8 @@ export function KeypadKeys(props: Props): ReactElement {
           style={[keyStyle, isCurrent(note) && { backgroundColor: getInstrumentColor(instrument) }]}
         >
           <KeyFace
-            voice={voice}
-            note={note}
+            {...note}
+            instrument={instrument}
             color={isCurrent(note) ? colors.textOnAccent : colors.text}
           />
         </Touchable>

@@ -1,5 +1,5 @@
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -10,17 +10,16 @@ import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { getSilentDegrees } from '../../modules/composition/silentNotes';
 import type { Track } from '../../modules/composition/track';
 import type { Tuning } from '../../modules/instruments/tuning';
-import { colors } from '../theme';
-import { findCellIndex, getCellOrigin, getCellRadius, type GridLayout } from './gridLayout';
+import { findCellIndex, type GridLayout } from './gridLayout';
 import { getNoteState } from './noteAppearance';
 import { Playhead } from './Playhead';
 import { StepCell } from './StepCell';
 import { StepContour } from './StepContour';
+import { StepDots } from './StepDots';
 
 const LONG_PRESS_MS = 450;
 const MAX_TAP_DISTANCE = 10;
 const MIN_SYMBOL_WIDTH = 7;
-const RING_OFFSET = 3;
 const PLAYHEAD_COLOR = 'rgba(255, 228, 168, 0.3)';
 
 interface Point {
@@ -40,24 +39,6 @@ interface Props {
   position: PlaybackPosition;
   onStepPress: (stepIndex: number) => void;
   onStepClear: (stepIndex: number) => void;
-}
-
-function SelectionRing({
-  layout,
-  cellIndex,
-}: {
-  layout: GridLayout;
-  cellIndex: number;
-}): ReactElement {
-  const { left, top } = getCellOrigin(layout, cellIndex);
-  const frame = {
-    left: left - RING_OFFSET,
-    top: top - RING_OFFSET,
-    width: layout.cellWidth + 2 * RING_OFFSET,
-    height: layout.cellHeight + 2 * RING_OFFSET,
-    borderRadius: getCellRadius(layout) + RING_OFFSET,
-  };
-  return <View style={[styles.ring, frame]} />;
 }
 
 /** One gongan of one track. A tap selects a step and a long press clears it. */
@@ -100,35 +81,36 @@ export function StepGrid(props: Props): ReactElement {
 
   const silentDegrees = getSilentDegrees(track, props.tuning);
   const steps = track.steps.slice(firstIndex, firstIndex + layout.cellCount);
+  const { instrument } = track;
+  const drawingProps = { layout, steps, instrument, silentDegrees, isAudible: props.isAudible };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={{ height: layout.height }}>
         {layout.cellWidth < MIN_SYMBOL_WIDTH ? (
           <StepContour
-            layout={layout}
-            steps={steps}
-            instrument={track.instrument}
+            {...drawingProps}
             trackName={props.trackName}
-            silentDegrees={silentDegrees}
-            isAudible={props.isAudible}
             onActivate={() => pressCell(0)}
           />
         ) : (
-          steps.map((step, cellIndex) => (
-            <StepCell
-              key={cellIndex}
-              layout={layout}
-              cellIndex={cellIndex}
-              step={step}
-              noteState={getNoteState(step, silentDegrees, props.isAudible)}
-              instrument={track.instrument}
-              trackName={props.trackName}
-              isSelected={cellIndex === selectedCellIndex}
-              onPress={pressCell}
-              onClear={clearCell}
-            />
-          ))
+          <>
+            {steps.map((step, cellIndex) => (
+              <StepCell
+                key={cellIndex}
+                layout={layout}
+                cellIndex={cellIndex}
+                step={step}
+                noteState={getNoteState(step, silentDegrees, props.isAudible)}
+                instrument={instrument}
+                trackName={props.trackName}
+                isSelected={cellIndex === selectedCellIndex}
+                onPress={pressCell}
+                onClear={clearCell}
+              />
+            ))}
+            <StepDots {...drawingProps} />
+          </>
         )}
         {props.isAudible && (
           <Playhead
@@ -138,14 +120,7 @@ export function StepGrid(props: Props): ReactElement {
             color={PLAYHEAD_COLOR}
           />
         )}
-        {selectedCellIndex !== null && (
-          <SelectionRing layout={layout} cellIndex={selectedCellIndex} />
-        )}
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: { position: 'absolute', borderWidth: 2, borderColor: colors.text, pointerEvents: 'none' },
-});

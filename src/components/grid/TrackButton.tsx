@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Icon } from '../icon';
+import { IconView, type Icon } from '../IconView';
 import { Text } from '../Text';
 import { colors, CONTROL_FONT_SCALE, fonts, MIN_TOUCH_SIZE, radii } from '../theme';
 import { Touchable } from '../Touchable';
@@ -18,7 +18,7 @@ interface Props {
 /** A small square button in a track's header: subdivision, mute, solo or dice. */
 export function TrackButton({
   label,
-  face: Face,
+  face,
   onPress,
   isOn,
   onColor = colors.accent,
@@ -33,17 +33,17 @@ export function TrackButton({
       style={styles.target}
     >
       <View style={[styles.face, isOn && { backgroundColor: onColor }]}>
-        {typeof Face === 'string' ? (
+        {typeof face === 'string' ? (
           <Text
             variant="caption"
             color={color}
             maxFontSizeMultiplier={CONTROL_FONT_SCALE}
             style={styles.text}
           >
-            {Face}
+            {face}
           </Text>
         ) : (
-          <Face size={17} color={color} />
+          <IconView icon={face} size={17} color={color} />
         )}
       </View>
     </Touchable>

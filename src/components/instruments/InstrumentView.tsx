@@ -1,10 +1,11 @@
-import { memo, useCallback, useDeferredValue, useEffect, useMemo } from 'react';
+import { memo, useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import { useSamplePlayer } from '../../context/useSamplePlayer';
 import {
   INSTRUMENTS,
@@ -41,8 +42,7 @@ export const InstrumentView = memo(function PlayableInstrument(props: Props) {
   const { playSample } = useServices().audioEngine;
   const playWhenLoaded = useSamplePlayer();
   const dispatch = useAppDispatch();
-  // Deferred, so that the tuning toggle responds before the keys are redrawn.
-  const tuning = useDeferredValue(useAppSelector(selectTuning));
+  const tuning = useDeferredSelector(selectTuning);
   const loadStatus = useAppSelector(state => selectLoadStatus(state, instrument));
   const isLoaded = loadStatus === 'loaded';
 

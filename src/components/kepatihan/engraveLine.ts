@@ -2,10 +2,9 @@ import type { Stroke } from '../../modules/cycle/cycleShape';
 import { INSTRUMENTS, type InstrumentId } from '../../modules/instruments/instruments';
 import { getKendhangStroke } from '../../modules/instruments/kendhang';
 import type { Note } from '../../modules/instruments/note';
-import { createRange } from '../../utils/arrays';
 import { getRhythm } from './beams';
 import { getStepX, type Metrics } from './metrics';
-import { getCirclePath, getStrokeMarkPath } from './paths';
+import { getCirclePath, getOctaveDotPath, getStrokeMarkPath } from './paths';
 import type { Phrase } from './phrase';
 
 /** One line of notation. Every shape of one colour is in one SVG path. */
@@ -24,15 +23,6 @@ function getSymbol(instrument: InstrumentId, note: Note): Note & { text: string 
   return INSTRUMENTS[instrument].hasSinglePitch
     ? { ...note, octave: 0, text: '×' }
     : { ...note, text: String(note.degree) };
-}
-
-function getOctaveDotPath(octave: number, x: number, { noteY, fontSize }: Metrics): string {
-  const dotCount = Math.abs(octave);
-  const y = noteY - Math.sign(octave) * fontSize * 0.59;
-  return createRange(dotCount)
-    .map(index => x + (index - (dotCount - 1) / 2) * fontSize * 0.28)
-    .map(dotX => getCirclePath(dotX, y, fontSize * 0.1))
-    .join('');
 }
 
 export function engraveLine(phrase: Phrase, metrics: Metrics): Engraving {
@@ -59,7 +49,7 @@ export function engraveLine(phrase: Phrase, metrics: Metrics): Engraving {
       if (step) {
         const { text, octave } = getSymbol(instrument, step);
         symbols.push({ x: getX(index), text });
-        octaveDotPath += getOctaveDotPath(octave, getX(index), metrics);
+        octaveDotPath += getOctaveDotPath(octave, getX(index), noteY, fontSize);
       } else {
         restPath += getCirclePath(getX(index), noteY, fontSize * 0.1);
       }

@@ -1,4 +1,5 @@
 import type { Stroke } from '../../modules/cycle/cycleShape';
+import { createRange } from '../../utils/arrays';
 
 function getEllipsePath(x: number, y: number, radiusX: number, radiusY: number): string {
   const arc = `a${radiusX} ${radiusY} 0 1 0`;
@@ -7,6 +8,16 @@ function getEllipsePath(x: number, y: number, radiusX: number, radiusY: number):
 
 export function getCirclePath(x: number, y: number, radius: number): string {
   return getEllipsePath(x, y, radius, radius);
+}
+
+/** Returns the dots over or under a digit of `fontSize` that is centred on (`x`, `y`). */
+export function getOctaveDotPath(octave: number, x: number, y: number, fontSize: number): string {
+  const dotCount = Math.abs(octave);
+  const dotY = y - Math.sign(octave) * fontSize * 0.62;
+  return createRange(dotCount)
+    .map(index => x + (index - (dotCount - 1) / 2) * fontSize * 0.28)
+    .map(dotX => getCirclePath(dotX, dotY, Math.max(1.25, fontSize * 0.1)))
+    .join('');
 }
 
 /** Returns a stroke's kepatihan mark, centred on (`x`, `y`), for digits of `fontSize`. */

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { createRange } from '../../utils/arrays';
 import { Chip } from '../Chip';
@@ -10,16 +10,33 @@ interface Props {
   gonganCount: number;
   shownIndex: number;
   soundingIndex: number | null;
-  onPress: (gonganIndex: number) => void;
+  onPress: (gonganIndex: number, isSounding: boolean) => void;
 }
 
+interface ChipProps extends Pick<Props, 'onPress'> {
+  index: number;
+  isShown: boolean;
+  isSounding: boolean;
+}
+
+const GonganChip = memo(function Item({ index, isShown, isSounding, onPress }: ChipProps) {
+  return (
+    <View style={styles.item}>
+      <Chip
+        label={`Gongan ${index + 1}`}
+        text={`${index + 1}`}
+        isSelected={isShown}
+        onPress={() => onPress(index, isSounding)}
+        style={styles.chip}
+      />
+      {isSounding && <View style={styles.soundingDot} />}
+    </View>
+  );
+});
+
 /** One chip per gongan, scrolled to keep the shown one in view. A dot marks the sounding one. */
-export function GonganChips({
-  gonganCount,
-  shownIndex,
-  soundingIndex,
-  onPress,
-}: Props): ReactElement {
+export const GonganChips = memo(function Chips(props: Props) {
+  const { gonganCount, shownIndex, soundingIndex, onPress } = props;
   const list = useRef<FlatList<number>>(null);
   const [width, setWidth] = useState(0);
   useEffect(() => {
@@ -43,21 +60,17 @@ export function GonganChips({
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       getItemLayout={(_, index) => ({ index, offset: index * ITEM_WIDTH, length: ITEM_WIDTH })}
       renderItem={({ index }) => (
-        <View style={styles.item}>
-          <Chip
-            label={`Gongan ${index + 1}`}
-            text={`${index + 1}`}
-            isSelected={index === shownIndex}
-            onPress={() => onPress(index)}
-            style={styles.chip}
-          />
-          {index === soundingIndex && <View style={styles.soundingDot} />}
-        </View>
+        <GonganChip
+          index={index}
+          isShown={index === shownIndex}
+          isSounding={index === soundingIndex}
+          onPress={onPress}
+        />
       )}
       style={[styles.list, { width: gonganCount * ITEM_WIDTH }]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import { usePlaybackStep, type PlaybackPosition } from '../../context/usePlaybackPosition';
 import { selectComposition } from '../../modules/composition/compositionSlice';
@@ -22,12 +22,15 @@ export function GonganPicker({ position }: { position: PlaybackPosition }): Reac
     }
   }, [dispatch, isFollowing, soundingIndex]);
 
-  const showGongan = (index: number): void => {
-    dispatch(gonganChosen(index));
-    if (index === soundingIndex) {
-      dispatch(gonganUnpinned());
-    }
-  };
+  const showGongan = useCallback(
+    (index: number, isSounding: boolean) => {
+      dispatch(gonganChosen(index));
+      if (isSounding) {
+        dispatch(gonganUnpinned());
+      }
+    },
+    [dispatch],
+  );
 
   return (
     <GonganChips

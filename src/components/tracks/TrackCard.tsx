@@ -1,15 +1,14 @@
 import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../context/LayoutProvider';
-import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useAppDispatch } from '../../context/store';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
-import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import type { Track } from '../../modules/composition/track';
-import { selectGonganIndex } from '../../modules/editor/editorSelectors';
 import { clearStep, moveCursor } from '../../modules/editor/stepThunks';
-import { selectTuning } from '../../modules/settings/settingsSlice';
+import type { Tuning } from '../../modules/instruments/tuning';
 import { StepGrid } from '../grid/StepGrid';
 import { colors, getInstrumentColor, radii } from '../theme';
+import { SelectionRing } from './SelectionRing';
 import {
   CARD_BORDER_WIDTH,
   CARD_GAP,
@@ -26,6 +25,9 @@ export type RenderTrackHeader = (track: Track, name: string) => ReactElement;
 interface Props {
   track: Track;
   name: string;
+  beatCount: number;
+  gonganIndex: number;
+  tuning: Tuning;
   isAudible: boolean;
   selectedStepIndex: number | null;
   position: PlaybackPosition;
@@ -33,17 +35,16 @@ interface Props {
 }
 
 export const TrackCard = memo(function Card(props: Props): ReactElement {
-  const { track, name, isAudible, selectedStepIndex, position, renderHeader } = props;
+  const { track, name, beatCount, selectedStepIndex, renderHeader } = props;
   const dispatch = useAppDispatch();
   const pane = useLayout();
-  const tuning = useAppSelector(selectTuning);
-  const gonganIndex = useAppSelector(selectGonganIndex);
-  const { beats } = useAppSelector(selectCycleShape);
+  // A grid has up to 256 cells, so a card that scrolls into view mounts it interruptibly.
+  const hasGrid = useDeferredValue(true, false);
 
   const isSelected = selectedStepIndex !== null;
   const layout = useMemo(
-    () => getTrackGridLayout(pane, beats, track.subdivision, isSelected),
-    [pane, beats, track.subdivision, isSelected],
+    () => getTrackGridLayout(pane, beatCount, track.subdivision, isSelected),
+    [pane, beatCount, track.subdivision, isSelected],
   );
   const handleStepPress = useCallback(
     (stepIndex: number) => dispatch(moveCursor(track.id, stepIndex)),
@@ -53,41 +54,6 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
     (stepIndex: number) => dispatch(clearStep(track.id, stepIndex)),
     [dispatch, track.id],
   );
-
-  // A grid has up to 256 cells, so it renders after the tap has been answered, and interruptibly.
-  const grid = useMemo(
-    () => (
-      <StepGrid
-        track={track}
-        trackName={name}
-        layout={layout}
-        gonganIndex={gonganIndex}
-        tuning={tuning}
-        isAudible={isAudible}
-        selectedStepIndex={selectedStepIndex}
-        position={position}
-        onStepPress={handleStepPress}
-        onStepClear={handleStepClear}
-      />
-    ),
-    [
-      track,
-      name,
-      layout,
-      gonganIndex,
-      tuning,
-      isAudible,
-      selectedStepIndex,
-      position,
-      handleStepPress,
-      handleStepClear,
-    ],
-  );
-  const deferredGrid = useDeferredValue<ReactElement | null>(grid, null);
-  // After a rotation the previous grid would not fit, and note entry changes only two cells.
-  const isResized = useDeferredValue(pane) !== pane;
-  const isEditing = useDeferredValue(isSelected) && isSelected;
-  const shownGrid = isResized || isEditing ? grid : deferredGrid;
 
   return (
     <View
@@ -100,7 +66,23 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
       ]}
     >
       {renderHeader(track, name)}
-      {shownGrid ?? <View style={{ height: layout.height }} />}
+      <View style={{ height: layout.height }}>
+        {hasGrid && (
+          <StepGrid
+            track={track}
+            trackName={name}
+            layout={layout}
+            gonganIndex={props.gonganIndex}
+            tuning={props.tuning}
+            isAudible={props.isAudible}
+            selectedStepIndex={selectedStepIndex}
+            position={props.position}
+            onStepPress={handleStepPress}
+            onStepClear={handleStepClear}
+          />
+        )}
+        <SelectionRing trackId={track.id} layout={layout} />
+      </View>
     </View>
   );
 });

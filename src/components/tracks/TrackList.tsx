@@ -1,11 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../context/LayoutProvider';
-import { useAppSelector } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import { getAudibleTracks, getTrackName, type Track } from '../../modules/composition/track';
-import { selectSelection, selectTracks } from '../../modules/editor/editorSelectors';
+import {
+  selectGonganIndex,
+  selectSelection,
+  selectTracks,
+} from '../../modules/editor/editorSelectors';
+import { selectTuning } from '../../modules/settings/settingsSlice';
 import { getCellOrigin } from '../grid/gridLayout';
 import { spacing } from '../theme';
 import { TrackCard, type RenderTrackHeader } from './TrackCard';
@@ -26,9 +31,13 @@ interface Props {
 /** The open composition's tracks, virtualized, and scrolled to keep the selected step in view. */
 export function TrackList({ header, footer, position, renderTrackHeader }: Props): ReactElement {
   const pane = useLayout();
-  const tracks = useAppSelector(selectTracks);
-  const selection = useAppSelector(selectSelection);
-  const { beats } = useAppSelector(selectCycleShape);
+  const tracks = useDeferredSelector(selectTracks);
+  const selection = useDeferredSelector(selectSelection);
+  const { beats } = useDeferredSelector(selectCycleShape);
+  const gonganIndex = useDeferredSelector(selectGonganIndex);
+  const tuning = useDeferredSelector(selectTuning);
+  // The screen around the list shows first.
+  const hasCards = useDeferredValue(true, false);
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const audibleTracks = getAudibleTracks(tracks);
@@ -53,7 +62,7 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
   return (
     <FlatList
       {...scrollProps}
-      data={tracks}
+      data={hasCards ? tracks : []}
       initialNumToRender={3}
       maxToRenderPerBatch={3}
       windowSize={WINDOW_SIZE}
@@ -69,6 +78,9 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
         <TrackCard
           track={track}
           name={getTrackName(tracks, track)}
+          beatCount={beats}
+          gonganIndex={gonganIndex}
+          tuning={tuning}
           isAudible={audibleTracks.includes(track)}
           selectedStepIndex={track === selection?.track ? selection.stepIndex : null}
           position={position}
@@ -76,7 +88,7 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
         />
       )}
       ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={footer}
+      ListFooterComponent={hasCards ? footer : null}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -24,9 +24,7 @@ export function useScrollToReveal<Item>(span: Span | null): ListProps<Item> {
   const scrollOffset = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
-  // Deferred like the cards' grids, so that a card has its new height before the list scrolls.
-  const top = useDeferredValue(span?.top);
-  const bottom = useDeferredValue(span?.bottom);
+  const { top, bottom } = span ?? {};
 
   useEffect(() => {
     if (top === undefined || bottom === undefined || viewportHeight === 0) {

@@ -23,6 +23,10 @@ export function selectTracks(state: WithEditor): readonly Track[] {
   return selectComposition(state).tracks;
 }
 
+export function selectTrack(state: WithEditor, trackId: string): Track | undefined {
+  return selectTracks(state).find(track => track.id === trackId);
+}
+
 export function selectGonganIndex(state: WithEditor): number {
   return Math.min(state.editor.gonganIndex, selectComposition(state).gonganCount - 1);
 }

@@ -2,14 +2,14 @@ import type { Thunk } from '../../utils/thunk';
 import { setStep } from '../composition/editTrack';
 import { selectCycleShape } from '../composition/selectCycleShape';
 import type { Step } from '../composition/track';
-import { selectSelection, selectTracks } from './editorSelectors';
+import { selectSelection, selectTrack } from './editorSelectors';
 import { cursorMoved, type WithEditor } from './editorSlice';
 import { editTrack } from './trackThunks';
 
 /** Selects a step by its index in the track, and shows its gongan. */
 export function moveCursor(trackId: string, stepIndex: number): Thunk<WithEditor> {
   return (dispatch, getState) => {
-    const track = selectTracks(getState()).find(candidate => candidate.id === trackId);
+    const track = selectTrack(getState(), trackId);
     if (!track) {
       return;
     }

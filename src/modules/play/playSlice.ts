@@ -52,6 +52,14 @@ export const playSlice = createSlice({
 export const { instrumentSelected, articulationSelected, playShapeSelected, playCycleEdited } =
   playSlice.actions;
 
+export function selectInstrument(state: WithPlay): InstrumentId {
+  return state.play.instrument;
+}
+
+export function selectArticulation(state: WithPlay): Articulation {
+  return state.play.articulation;
+}
+
 /** Returns the selected shape, or Lancaran if that has been deleted. */
 export function selectPlayShape(state: WithPlay): CycleShape {
   return findCycleShape(state.cycleShapes, state.play.shapeId) ?? LANCARAN;

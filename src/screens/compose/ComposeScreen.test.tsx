@@ -4,7 +4,7 @@ import { createNotatedTrack, createPiece, KEBO_GIRO_GONGAN } from '../../../test
 import { createLargeComposition, LONG_SHAPE } from '../../../test/largeComposition';
 import { renderInApp } from '../../../test/renderInApp';
 import { StepGrid } from '../../components/grid/StepGrid';
-import { StepSymbol } from '../../components/grid/StepSymbol';
+import { getStepSymbol } from '../../components/grid/stepSymbol';
 import { LayoutProvider } from '../../context/LayoutProvider';
 import { compositionOpened } from '../../modules/composition/compositionSlice';
 import { customShapesChanged } from '../../modules/cycle/cycleShapesSlice';
@@ -13,13 +13,13 @@ import { selectSummaries } from '../../modules/library/librarySlice';
 import { getSample } from '../../modules/instruments/samples';
 import { ComposeScreen } from './ComposeScreen';
 
-// Both render as usual. The spies count their renders.
+// Both work as usual. The spies count the renders of grids and of cells that hold a note.
 jest.mock('../../components/grid/StepGrid', () => ({
   StepGrid: jest.fn(jest.requireActual('../../components/grid/StepGrid').StepGrid),
 }));
-jest.mock('../../components/grid/StepSymbol', () => ({
-  ...jest.requireActual('../../components/grid/StepSymbol'),
-  StepSymbol: jest.fn(jest.requireActual('../../components/grid/StepSymbol').StepSymbol),
+jest.mock('../../components/grid/stepSymbol', () => ({
+  ...jest.requireActual('../../components/grid/stepSymbol'),
+  getStepSymbol: jest.fn(jest.requireActual('../../components/grid/stepSymbol').getStepSymbol),
 }));
 
 const Tab = createBottomTabNavigator();
@@ -83,11 +83,11 @@ describe('rendering', () => {
   test('an edit of 12 tracks at 4x over 64 beats renders two cells', async () => {
     await renderCompose(createLargeComposition(1));
     await runStepAction('Saron step 1, 1');
-    StepSymbol.mockClear();
+    getStepSymbol.mockClear();
 
     await pressControl('Enter 6');
 
-    expect(StepSymbol.mock.calls.map(([props]) => props.note.degree)).toEqual([6, 2]);
+    expect(getStepSymbol.mock.calls.map(([, note]) => note.degree)).toEqual([6, 2]);
   });
 
   test('playback within a gongan renders no row', async () => {

@@ -32,9 +32,6 @@ export const ComposeTrackList = memo(function List({
         name={name}
         instrument={track.instrument}
         subdivision={track.subdivision}
-        volume={track.volume}
-        muted={track.muted}
-        solo={track.solo}
         onOpenSheet={onOpenSheet}
       />
     ),

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StrokeRuler } from '../../components/grid/StrokeRuler';
 import { spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { SilentNoteNotice } from '../../components/tracks/SilentNoteNotice';
-import { getGridWidth, getScreenMargin, isTabletLayout } from '../../components/tracks/trackLayout';
+import { getScreenMargin, isTabletLayout } from '../../components/tracks/trackLayout';
+import { TrackRuler } from '../../components/tracks/TrackRuler';
 import { CycleWheel } from '../../components/wheel/CycleWheel';
 import { MiniWheel } from '../../components/wheel/MiniWheel';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppSelector } from '../../context/store';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
-import { selectCycleShape } from '../../modules/composition/selectCycleShape';
-import {
-  selectGonganIndex,
-  selectSoundingCycle,
-  selectTracks,
-} from '../../modules/editor/editorSelectors';
+import { selectSoundingCycle, selectTracks } from '../../modules/editor/editorSelectors';
 import type { OpenSheet } from './composeSheet';
 import { CompositionSummary } from './CompositionSummary';
 import { GonganBar } from './GonganBar';
@@ -31,9 +26,7 @@ interface Props {
 /** What is above the tracks: the wheel, name and actions, the gongan, and the stroke ruler. */
 export function CompositionHeader({ position, onOpenSheet }: Props): ReactElement {
   const pane = useLayout();
-  const shape = useAppSelector(selectCycleShape);
   const soundingCycle = useAppSelector(selectSoundingCycle);
-  const gonganIndex = useAppSelector(selectGonganIndex);
   const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
 
   const isTablet = isTabletLayout(pane);
@@ -61,14 +54,7 @@ export function CompositionHeader({ position, onOpenSheet }: Props): ReactElemen
       </View>
       {!isTablet && gonganBar}
       <SilentNoteNotice />
-      {hasTracks && (
-        <StrokeRuler
-          cycle={shape}
-          width={getGridWidth(pane)}
-          gonganIndex={gonganIndex}
-          position={position}
-        />
-      )}
+      {hasTracks && <TrackRuler position={position} />}
     </View>
   );
 }

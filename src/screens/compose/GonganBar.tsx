@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import { GonganPicker } from '../../components/tracks/GonganPicker';
 import { useShowMessage } from '../../context/MessageProvider';
-import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useAppSelector, useAppStore } from '../../context/store';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { MAX_COMPOSITION_BEAT_COUNT } from '../../modules/composition/composition';
 import { selectComposition } from '../../modules/composition/compositionSlice';
@@ -26,11 +26,10 @@ interface Props {
 
 /** The gongan picker, with the buttons that add, loop and edit gongan. */
 export function GonganBar({ position, onOpenSheet }: Props): ReactElement {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const showMessage = useShowMessage();
   const shape = useAppSelector(selectCycleShape);
   const gonganCount = useAppSelector(state => selectComposition(state).gonganCount);
-  const gonganIndex = useAppSelector(selectGonganIndex);
   const isLooping = useAppSelector(state => state.editor.isLoopingGongan);
 
   const addGongan = (): void => {
@@ -81,7 +80,9 @@ export function GonganBar({ position, onOpenSheet }: Props): ReactElement {
         icon={EllipsisVertical}
         label="Gongan actions"
         color={colors.secondaryText}
-        onPress={() => onOpenSheet({ kind: 'gonganMenu', gonganIndex })}
+        onPress={() =>
+          onOpenSheet({ kind: 'gonganMenu', gonganIndex: selectGonganIndex(getState()) })
+        }
         style={styles.menu}
       />
     </View>

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { Keypad } from '../../components/grid/Keypad';
 import { useStepPlayer } from '../../components/grid/useStepPlayer';
 import { useBackButton } from '../../components/useBackButton';
@@ -21,6 +21,8 @@ export function KeypadDock(): ReactElement | null {
   const tuning = useAppSelector(selectTuning);
   const playStep = useStepPlayer();
   const isFocused = useIsFocused();
+  // The keypad opens together with the track's large cells, which render at low priority.
+  const isOpen = useDeferredValue(selection !== null);
 
   // Loads ahead, so that the first key sounds at once.
   const instrument = selection?.track.instrument;
@@ -35,21 +37,22 @@ export function KeypadDock(): ReactElement | null {
   };
   useBackButton(closeKeypad, isFocused && selection !== null);
 
+  if (!selection || !isOpen) {
+    return null;
+  }
   return (
-    selection && (
-      <Keypad
-        key={selection.track.id}
-        track={selection.track}
-        trackName={getTrackName(tracks, selection.track)}
-        stepIndex={selection.stepIndex}
-        cycle={cycle}
-        tuning={tuning}
-        onEnter={step => {
-          playStep(selection.track, step, tuning);
-          dispatch(enterStep(step));
-        }}
-        onDone={closeKeypad}
-      />
-    )
+    <Keypad
+      key={selection.track.id}
+      track={selection.track}
+      trackName={getTrackName(tracks, selection.track)}
+      stepIndex={selection.stepIndex}
+      cycle={cycle}
+      tuning={tuning}
+      onEnter={step => {
+        playStep(selection.track, step, tuning);
+        dispatch(enterStep(step));
+      }}
+      onDone={closeKeypad}
+    />
   );
 }

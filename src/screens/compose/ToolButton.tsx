@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Icon } from '../../components/icon';
+import { IconView, type Icon } from '../../components/IconView';
 import { Text } from '../../components/Text';
 import { colors, fonts, MIN_TOUCH_SIZE } from '../../components/theme';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
@@ -14,7 +14,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 /** An icon above a word. Several share a row equally. */
 export function ToolButton({
-  icon: ToolIcon,
+  icon,
   label,
   text = label,
   color = colors.text,
@@ -23,7 +23,7 @@ export function ToolButton({
 }: Props): ReactElement {
   return (
     <Touchable label={label} style={[styles.button, style]} {...props}>
-      <ToolIcon size={20} color={color} />
+      <IconView icon={icon} size={20} color={color} />
       <Text
         color={color}
         maxFontSizeMultiplier={1.1}

@@ -30,7 +30,7 @@ interface Props {
 
 // These controls subscribe for themselves, so that an edit does not render the whole toolbar.
 
-function CompositionTempo(): ReactElement {
+const CompositionTempo = memo(function Tempo() {
   const dispatch = useAppDispatch();
   const tempo = useAppSelector(state => selectComposition(state).tempo);
   return (
@@ -39,7 +39,7 @@ function CompositionTempo(): ReactElement {
       onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))}
     />
   );
-}
+});
 
 function UndoButton(): ReactElement {
   const dispatch = useAppDispatch();
@@ -69,16 +69,41 @@ function RedoButton(): ReactElement {
   );
 }
 
-export const Toolbar = memo(function ComposeToolbar({
-  transport,
-  isInHeader,
-}: Props): ReactElement {
+const EditTools = memo(function Tools() {
   const dispatch = useAppDispatch();
-  const pane = useLayout();
   const isBaseMuted = useAppSelector(state => selectComposition(state).baseMuted);
   const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
-  const isNarrow = isNarrowLayout(pane);
   const hasShortLabels = useNeedsShortLabels();
+  return (
+    <View style={styles.tools}>
+      <ToolButton
+        icon={BellOff}
+        role="switch"
+        label="Mute base"
+        text={hasShortLabels ? 'Base' : undefined}
+        accessibilityHint="Silences the gong, kenong, kempul and kethuk of the cycle"
+        aria-checked={isBaseMuted}
+        color={isBaseMuted ? colors.danger : undefined}
+        onPress={() => dispatch(toggleBaseMuted())}
+        style={!hasShortLabels && styles.wideTool}
+      />
+      <ToolButton
+        icon={Dices}
+        label={hasShortLabels ? 'Dice' : 'Random'}
+        description="Randomizes all tracks"
+        disabled={!hasTracks}
+        onPress={() => dispatch(randomizeTracks(Math.random))}
+      />
+      <UndoButton />
+      <RedoButton />
+    </View>
+  );
+});
+
+export const Toolbar = memo(function ComposeToolbar({ transport, isInHeader }: Props) {
+  const dispatch = useAppDispatch();
+  const pane = useLayout();
+  const isNarrow = isNarrowLayout(pane);
 
   const togglePlayback = (): void => {
     dispatch(gonganUnpinned());
@@ -100,28 +125,7 @@ export const Toolbar = memo(function ComposeToolbar({
         onPress={togglePlayback}
       />
       <CompositionTempo />
-      <View style={styles.tools}>
-        <ToolButton
-          icon={BellOff}
-          role="switch"
-          label="Mute base"
-          text={hasShortLabels ? 'Base' : undefined}
-          accessibilityHint="Silences the gong, kenong, kempul and kethuk of the cycle"
-          aria-checked={isBaseMuted}
-          color={isBaseMuted ? colors.danger : undefined}
-          onPress={() => dispatch(toggleBaseMuted())}
-          style={!hasShortLabels && styles.wideTool}
-        />
-        <ToolButton
-          icon={Dices}
-          label={hasShortLabels ? 'Dice' : 'Random'}
-          description="Randomizes all tracks"
-          disabled={!hasTracks}
-          onPress={() => dispatch(randomizeTracks(Math.random))}
-        />
-        <UndoButton />
-        <RedoButton />
-      </View>
+      <EditTools />
     </View>
   );
 });

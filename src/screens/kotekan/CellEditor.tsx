@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabBackHandler } from '../../components/TabBackHandler';
 import { spacing } from '../../components/theme';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { useSamplePlayer } from '../../context/useSamplePlayer';
 import type { Step } from '../../modules/composition/track';
@@ -39,7 +40,7 @@ export function CellEditor({ position, isSpacious }: Props): ReactElement {
   const store = useAppStore();
   const playSample = useSamplePlayer();
   const pattern = useAppSelector(selectLabPattern);
-  const { tracks, beatCount, tuning } = useAppSelector(selectLabInterlock);
+  const { tracks, beatCount, tuning } = useDeferredSelector(selectLabInterlock);
   const stepCount = useAppSelector(state => state.kotekan.stepCount);
   const selectedStepIndex = useAppSelector(state => state.kotekan.selectedStepIndex);
   const canCloseKeypad = useAppSelector(state => state.kotekan.isKeypadOpen) && !isSpacious;

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { InterlockView } from '../../components/kotekan/InterlockView';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import { usePlaybackStep, type PlaybackPosition } from '../../context/usePlaybackPosition';
 import {
   partMuteToggled,
@@ -17,8 +18,8 @@ import { getPartLabels } from '../../modules/kotekan/pattern';
 export function LabInterlock({ position }: { position: PlaybackPosition }): ReactElement {
   const dispatch = useAppDispatch();
   const { isShort } = useLayout();
-  const pattern = useAppSelector(selectLabPattern);
-  const figures = useAppSelector(selectLabFigures);
+  const pattern = useDeferredSelector(selectLabPattern);
+  const figures = useDeferredSelector(selectLabFigures);
   const mutedParts = useAppSelector(state => state.kotekan.mutedParts);
   const selectedStepIndex = useAppSelector(state => state.kotekan.selectedStepIndex);
   const soundingFigureIndex = usePlaybackStep(position, figures[0].beatCount);

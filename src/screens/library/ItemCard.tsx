@@ -1,11 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import type { Cycle } from '../../modules/cycle/cycleShape';
+import { waitForPaint } from '../../utils/waitForPaint';
 import { PreviewButton } from './PreviewButton';
 import { useLibraryGrid } from './useLibraryGrid';
 
@@ -14,7 +15,7 @@ const TILE_WHEEL_SIZE = 108;
 
 /** What a card's three buttons do. */
 export interface ItemActions<Item> {
-  open(item: Item): void;
+  open(item: Item): void | Promise<void>;
   showMenu(item: Item): void;
   startPreview(item: Item): void;
   stopPreview(): void;
@@ -38,8 +39,25 @@ export function ItemCard<Item extends { id: string; name: string }>({
   actions,
 }: Props<Item>): ReactElement {
   const { hasTiles } = useLibraryGrid();
+  const [isOpening, setIsOpening] = useState(false);
+
+  /** Highlights the card first, since reading the item and showing its screen take longer. */
+  const openItem = async (): Promise<void> => {
+    setIsOpening(true);
+    await waitForPaint();
+    await actions.open(item);
+    setIsOpening(false);
+  };
+
   return (
-    <View style={[styles.card, hasTiles ? styles.tile : styles.row, !!status && styles.marked]}>
+    <View
+      style={[
+        styles.card,
+        hasTiles ? styles.tile : styles.row,
+        !!status && styles.marked,
+        isOpening && styles.opening,
+      ]}
+    >
       <PreviewButton
         itemId={item.id}
         name={item.name}
@@ -50,7 +68,8 @@ export function ItemCard<Item extends { id: string; name: string }>({
       />
       <Touchable
         label={[`Open ${item.name}`, description, status].filter(Boolean).join(', ')}
-        onPress={() => actions.open(item)}
+        onPress={openItem}
+        aria-busy={isOpening}
         onLongPress={() => actions.showMenu(item)}
         style={[styles.texts, hasTiles ? styles.tileTexts : styles.rowTexts]}
       >
@@ -94,6 +113,7 @@ const styles = StyleSheet.create({
   },
   tile: { paddingTop: spacing.xl - spacing.xs },
   marked: { borderColor: colors.trim },
+  opening: { backgroundColor: colors.raised },
   texts: { gap: 2, alignSelf: 'stretch' },
   rowTexts: {
     flex: 1,

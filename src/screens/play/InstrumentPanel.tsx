@@ -1,15 +1,20 @@
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InstrumentArea } from '../../components/instruments/InstrumentArea';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { colors, CONTROL_FONT_SCALE, spacing } from '../../components/theme';
 import { useLayout } from '../../context/LayoutProvider';
-import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useAppDispatch } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import { INSTRUMENTS } from '../../modules/instruments/instruments';
 import { getArticulations } from '../../modules/instruments/samples';
 import { describeSample, type Key } from '../../modules/play/keys';
-import { articulationSelected } from '../../modules/play/playSlice';
+import {
+  articulationSelected,
+  selectArticulation,
+  selectInstrument,
+} from '../../modules/play/playSlice';
 import { selectTuning } from '../../modules/settings/settingsSlice';
 import { capitalizeText } from '../../utils/text';
 
@@ -19,10 +24,9 @@ const NAMED_CAPTION_MIN_WIDTH = 380;
 export function InstrumentPanel(): ReactElement {
   const dispatch = useAppDispatch();
   const { width, isLarge } = useLayout();
-  // Deferred, so that the picker responds before the instrument is drawn.
-  const instrument = useDeferredValue(useAppSelector(state => state.play.instrument));
-  const articulation = useDeferredValue(useAppSelector(state => state.play.articulation));
-  const tuning = useAppSelector(selectTuning);
+  const instrument = useDeferredSelector(selectInstrument);
+  const articulation = useDeferredSelector(selectArticulation);
+  const tuning = useDeferredSelector(selectTuning);
 
   // The last note is forgotten when the keys under it change.
   const keyboardId = `${instrument} ${tuning}`;

@@ -9,13 +9,13 @@ import {
   MAIN_INSTRUMENT_IDS,
   type InstrumentId,
 } from '../../modules/instruments/instruments';
-import { instrumentSelected } from '../../modules/play/playSlice';
+import { instrumentSelected, selectInstrument } from '../../modules/play/playSlice';
 import { MoreInstrumentsSheet } from './MoreInstrumentsSheet';
 
 /** The nine main instruments as chips, followed by one from "More" while it is selected. */
 export function InstrumentPicker(): ReactElement {
   const dispatch = useAppDispatch();
-  const selectedId = useAppSelector(state => state.play.instrument);
+  const selectedId = useAppSelector(selectInstrument);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const scrollView = useRef<ScrollView>(null);
   const instrumentIds = [...new Set<InstrumentId>([...MAIN_INSTRUMENT_IDS, selectedId])];

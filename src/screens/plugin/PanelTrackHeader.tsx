@@ -13,7 +13,7 @@ import { instanceSettingsChanged } from '../../modules/plugin/pluginSlice';
 export function PanelTrackHeader({ track, name }: { track: Track; name: string }): ReactElement {
   const dispatch = usePanelDispatch();
   const hasMidi = usePanelSelector(state => selectMidiTrack(state)?.id === track.id);
-  const { id, instrument, volume, muted, solo } = track;
+  const { id, instrument } = track;
   const color = getInstrumentColor(instrument);
 
   return (
@@ -27,7 +27,7 @@ export function PanelTrackHeader({ track, name }: { track: Track; name: string }
         instrument={instrument}
         accessory={hasMidi && <KeyboardMusic size={16} color={color} style={styles.midiIcon} />}
       />
-      <TrackMixControls trackId={id} {...{ name, instrument, volume, muted, solo }} />
+      <TrackMixControls trackId={id} name={name} instrument={instrument} />
     </View>
   );
 }

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StrokeRuler } from '../../components/grid/StrokeRuler';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
 import { GonganPicker } from '../../components/tracks/GonganPicker';
 import { SilentNoteNotice } from '../../components/tracks/SilentNoteNotice';
-import { getGridWidth, getScreenMargin } from '../../components/tracks/trackLayout';
+import { getScreenMargin } from '../../components/tracks/trackLayout';
 import { TrackList } from '../../components/tracks/TrackList';
+import { TrackRuler } from '../../components/tracks/TrackRuler';
 import { useLayout } from '../../context/LayoutProvider';
 import { usePanelSelector, usePanelServices } from '../../context/PanelContext';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { selectComposition } from '../../modules/composition/compositionSlice';
-import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import type { Track } from '../../modules/composition/track';
-import { selectGonganIndex, selectTracks } from '../../modules/editor/editorSelectors';
+import { selectTracks } from '../../modules/editor/editorSelectors';
 import { selectPluginStatus } from '../../modules/plugin/pluginSlice';
 import { PanelTrackHeader } from './PanelTrackHeader';
 import { SyncRow } from './SyncRow';
@@ -34,8 +33,6 @@ function renderTrackHeader(track: Track, name: string): ReactElement {
 function TracksHeader({ hasSyncRow, position }: Props): ReactElement {
   const pane = useLayout();
   const { link } = usePanelServices();
-  const cycle = usePanelSelector(selectCycleShape);
-  const gonganIndex = usePanelSelector(selectGonganIndex);
   const hasSeveralGongan = usePanelSelector(state => selectComposition(state).gonganCount > 1);
   const isLoaded = usePanelSelector(state => selectPluginStatus(state).areInstrumentsLoaded);
 
@@ -58,12 +55,7 @@ function TracksHeader({ hasSyncRow, position }: Props): ReactElement {
           <GonganPicker position={position} />
         </View>
       )}
-      <StrokeRuler
-        cycle={cycle}
-        width={getGridWidth(pane)}
-        gonganIndex={gonganIndex}
-        position={position}
-      />
+      <TrackRuler position={position} />
     </View>
   );
 }

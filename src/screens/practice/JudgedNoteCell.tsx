@@ -5,7 +5,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Icon } from '../../components/icon';
+import type { Icon } from '../../components/IconView';
 import { NoteLabel } from '../../components/NoteLabel';
 import { Text } from '../../components/Text';
 import { colors, radii } from '../../components/theme';
