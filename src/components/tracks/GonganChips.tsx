@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { createRange } from '../../utils/arrays';
 import { Chip } from '../Chip';
+import { FadingRow } from '../FadingRow';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 
 const ITEM_WIDTH = MIN_TOUCH_SIZE + spacing.sm - 2;
@@ -48,32 +49,33 @@ export const GonganChips = memo(function Chips(props: Props) {
   }, [shownIndex, width]);
 
   return (
-    <FlatList
-      ref={list}
-      horizontal
-      role="radiogroup"
-      aria-label="Gongan"
-      showsHorizontalScrollIndicator={false}
-      data={createRange(gonganCount)}
-      keyExtractor={String}
-      windowSize={5}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      getItemLayout={(_, index) => ({ index, offset: index * ITEM_WIDTH, length: ITEM_WIDTH })}
-      renderItem={({ index }) => (
-        <GonganChip
-          index={index}
-          isShown={index === shownIndex}
-          isSounding={index === soundingIndex}
-          onPress={onPress}
+    <FadingRow onWidthChange={setWidth} style={[styles.row, { width: gonganCount * ITEM_WIDTH }]}>
+      {scrollProps => (
+        <FlatList
+          {...scrollProps}
+          ref={list}
+          role="radiogroup"
+          aria-label="Gongan"
+          data={createRange(gonganCount)}
+          keyExtractor={String}
+          windowSize={5}
+          getItemLayout={(_, index) => ({ index, offset: index * ITEM_WIDTH, length: ITEM_WIDTH })}
+          renderItem={({ index }) => (
+            <GonganChip
+              index={index}
+              isShown={index === shownIndex}
+              isSounding={index === soundingIndex}
+              onPress={onPress}
+            />
+          )}
         />
       )}
-      style={[styles.list, { width: gonganCount * ITEM_WIDTH }]}
-    />
+    </FadingRow>
   );
 });
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 1 },
+  row: { flexShrink: 1 },
   item: { width: ITEM_WIDTH, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: { width: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
   soundingDot: {

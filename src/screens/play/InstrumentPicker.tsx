@@ -2,7 +2,8 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '../../components/Chip';
-import { colors, spacing } from '../../components/theme';
+import { FadingRow } from '../../components/FadingRow';
+import { spacing } from '../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import {
   INSTRUMENTS,
@@ -39,27 +40,24 @@ export function InstrumentPicker(): ReactElement {
 
   return (
     <View style={styles.picker}>
-      <ScrollView
-        ref={scrollView}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
-      >
-        <View role="radiogroup" aria-label="Instrument" style={styles.chips}>
-          {instrumentIds.map(id => (
-            <View key={id} style={styles.chip} onLayout={event => recordChipCenter(id, event)}>
-              <Chip
-                label={INSTRUMENTS[id].name}
-                isSelected={id === selectedId}
-                onPress={() => dispatch(instrumentSelected(id))}
-              />
+      <FadingRow onWidthChange={setViewportWidth} style={styles.row}>
+        {scrollProps => (
+          <ScrollView {...scrollProps} ref={scrollView}>
+            <View role="radiogroup" aria-label="Instrument" style={styles.chips}>
+              {instrumentIds.map(id => (
+                <View key={id} style={styles.chip} onLayout={event => recordChipCenter(id, event)}>
+                  <Chip
+                    label={INSTRUMENTS[id].name}
+                    isSelected={id === selectedId}
+                    onPress={() => dispatch(instrumentSelected(id))}
+                  />
+                </View>
+              ))}
             </View>
-          ))}
-        </View>
-      </ScrollView>
-      <View style={styles.more}>
-        <Chip label="More instruments" text="More" onPress={() => setIsSheetOpen(true)} />
-      </View>
+          </ScrollView>
+        )}
+      </FadingRow>
+      <Chip label="More instruments" text="More" onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
         <MoreInstrumentsSheet
           selectedId={selectedId}
@@ -75,13 +73,9 @@ export function InstrumentPicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
-  chips: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingRight: spacing.sm,
-  },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  row: { flex: 1 },
+  chips: { flexDirection: 'row', gap: spacing.sm },
   // A hit slop does not reach past the parent, so the parent includes it.
   chip: { paddingVertical: spacing.xs },
-  more: { paddingLeft: spacing.sm, borderLeftWidth: 1, borderLeftColor: colors.border },
 });

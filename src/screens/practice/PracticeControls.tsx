@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { FadingRow } from '../../components/FadingRow';
 import { PlayButton } from '../../components/PlayButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -56,26 +57,30 @@ export function PracticeControls({ session, transport, style }: Props): ReactEle
           options={SPEED_OPTIONS}
           value={session.speed}
           onChange={speed => dispatch(practiceOptionsChanged({ speed }))}
-          style={styles.speed}
+          style={styles.choices}
         />
         <PlayButton subject="practice" status={transport.status} onPress={transport.toggle} />
       </View>
       {gonganCount > 1 && (
         <View style={styles.row}>
           {renderCaption('Loop')}
-          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-            <View role="radiogroup" aria-label="Loop" style={styles.chips}>
-              {[null, ...createRange(gonganCount)].map(index => (
-                <Chip
-                  key={index ?? 'all'}
-                  label={index === null ? 'Loop all' : `Loop gongan ${index + 1}`}
-                  text={index === null ? 'All' : `${index + 1}`}
-                  isSelected={index === session.loopedGonganIndex}
-                  onPress={() => selectLoop(index)}
-                />
-              ))}
-            </View>
-          </ScrollView>
+          <FadingRow backgroundColor={colors.surface} style={styles.choices}>
+            {scrollProps => (
+              <ScrollView {...scrollProps}>
+                <View role="radiogroup" aria-label="Loop" style={styles.chips}>
+                  {[null, ...createRange(gonganCount)].map(index => (
+                    <Chip
+                      key={index ?? 'all'}
+                      label={index === null ? 'Loop all' : `Loop gongan ${index + 1}`}
+                      text={index === null ? 'All' : `${index + 1}`}
+                      isSelected={index === session.loopedGonganIndex}
+                      onPress={() => selectLoop(index)}
+                    />
+                  ))}
+                </View>
+              </ScrollView>
+            )}
+          </FadingRow>
         </View>
       )}
     </Card>
@@ -85,7 +90,7 @@ export function PracticeControls({ session, transport, style }: Props): ReactEle
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
-  speed: { flex: 1 },
+  choices: { flex: 1 },
   chips: {
     flexDirection: 'row',
     gap: spacing.xs,
