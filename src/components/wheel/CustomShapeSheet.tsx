@@ -2,24 +2,21 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../context/store';
-import { createCycle, type CycleShape } from '../../modules/cycle/cycleShape';
+import { createCycle } from '../../modules/cycle/cycleShape';
 import { selectCustomShapes } from '../../modules/cycle/cycleShapesSlice';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { colors, spacing } from '../theme';
 import { Touchable } from '../Touchable';
+import type { ShapeChoiceProps } from './FormControl';
 import { MiniWheel } from './MiniWheel';
 
 const GONG_ONLY_CYCLE = createCycle([null, null, null, 'gong']);
 
-interface Props {
-  selectedShapeId: string | null;
-  onSelect: (shape: CycleShape) => void;
-  onClose: () => void;
-}
+type Props = ShapeChoiceProps & { onClose: () => void };
 
-/** Lists the user's own cycle shapes. */
-export function CustomShapeSheet({ selectedShapeId, onSelect, onClose }: Props): ReactElement {
+/** Lists the user's own cycle shapes. Choosing one closes it. */
+export function CustomShapeSheet({ shapeId, onChange, onClose }: Props): ReactElement {
   const shapes = useAppSelector(selectCustomShapes);
   return (
     <Sheet title="My cycle shapes" onClose={onClose}>
@@ -38,8 +35,11 @@ export function CustomShapeSheet({ selectedShapeId, onSelect, onClose }: Props):
               key={shape.id}
               role="radio"
               label={shape.name}
-              aria-checked={shape.id === selectedShapeId}
-              onPress={() => onSelect(shape)}
+              aria-checked={shape.id === shapeId}
+              onPress={() => {
+                onClose();
+                onChange(shape);
+              }}
               style={styles.row}
             >
               <MiniWheel cycle={shape} size={52} />
@@ -51,7 +51,7 @@ export function CustomShapeSheet({ selectedShapeId, onSelect, onClose }: Props):
                   {shape.beats} beats
                 </Text>
               </View>
-              {shape.id === selectedShapeId && <Check size={20} color={colors.accent} />}
+              {shape.id === shapeId && <Check size={20} color={colors.accent} />}
             </Touchable>
           ))}
         </View>

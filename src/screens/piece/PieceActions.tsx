@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useLibraryActions } from '../../components/library/useLibraryActions';
-import { PracticeSheet } from '../../components/practice/PracticeSheet';
 import { spacing } from '../../components/theme';
 import { useAppSelector } from '../../context/store';
-import type { Composition } from '../../modules/composition/composition';
-import { arrangePiece, parseBuka } from '../../modules/repertoire/arrangePiece';
+import { arrangePiece } from '../../modules/repertoire/arrangePiece';
 import type { Piece } from '../../modules/repertoire/piece';
 import { selectTuning } from '../../modules/settings/settingsSlice';
 
@@ -15,13 +13,13 @@ interface Props {
   piece: Piece;
   /** Called once the piece is open in Compose. */
   onLoad: () => void;
+  onPractise: () => void;
 }
 
-export function PieceActions({ piece, onLoad }: Props): ReactElement {
+export function PieceActions({ piece, onLoad, onPractise }: Props): ReactElement {
   const navigation = useNavigation();
   const { openComposition } = useLibraryActions();
   const tuning = useAppSelector(selectTuning);
-  const [practiceComposition, setPracticeComposition] = useState<Composition | null>(null);
 
   const loadPiece = async (): Promise<void> => {
     if (await openComposition(arrangePiece(piece, tuning))) {
@@ -33,20 +31,7 @@ export function PieceActions({ piece, onLoad }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <Button size="small" label="Load into sequencer" onPress={loadPiece} style={styles.button} />
-      <Button
-        size="small"
-        label="Practise"
-        onPress={() => setPracticeComposition(arrangePiece(piece, tuning))}
-        style={styles.button}
-      />
-      {practiceComposition && (
-        <PracticeSheet
-          composition={practiceComposition}
-          shape={piece.form.shape}
-          buka={parseBuka(piece)}
-          onClose={() => setPracticeComposition(null)}
-        />
-      )}
+      <Button size="small" label="Practise" onPress={onPractise} style={styles.button} />
     </View>
   );
 }

@@ -12,7 +12,9 @@ function pressButton(name: string) {
 }
 
 async function listenTo(pieceId: string) {
-  const { services, store } = await renderInApp(<PiecePage piece={findPiece(pieceId)!} />);
+  const { services, store } = await renderInApp(
+    <PiecePage piece={findPiece(pieceId)!} onPractise={jest.fn()} />,
+  );
   await pressButton('Listen');
   return { audioEngine: services.audioEngine, store };
 }

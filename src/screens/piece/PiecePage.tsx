@@ -14,8 +14,13 @@ import { usePiecePlayer } from './usePiecePlayer';
 
 const TWO_COLUMN_MIN_WIDTH = 700;
 
+interface Props {
+  piece: Piece;
+  onPractise: () => void;
+}
+
 /** One column above a pinned Listen bar, or the text beside the notation. */
-export function PiecePage({ piece }: { piece: Piece }): ReactElement {
+export function PiecePage({ piece, onPractise }: Props): ReactElement {
   const { width, isShort } = useLayout();
   const player = usePiecePlayer(piece);
   const { scrollViewProps, followLine } = useLineFollower(player.status === 'playing');
@@ -27,7 +32,7 @@ export function PiecePage({ piece }: { piece: Piece }): ReactElement {
 
   const hero = <PieceHero piece={piece} position={player.position} wheelSize={wheelSize} />;
   const listenBar = <ListenBar piece={piece} player={player} />;
-  const actions = <PieceActions piece={piece} onLoad={player.stop} />;
+  const actions = <PieceActions piece={piece} onLoad={player.stop} onPractise={onPractise} />;
   const article = <PieceArticle piece={piece} />;
   const notation = (
     <PieceNotation

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { MeasuredArea, type Size } from '../../components/instruments/MeasuredArea';
 import { spacing } from '../../components/theme';
-import { CyclePicker } from '../../components/wheel/CyclePicker';
+import { CustomShapeSheet } from '../../components/wheel/CustomShapeSheet';
 import { CycleWheel } from '../../components/wheel/CycleWheel';
+import { FormControl } from '../../components/wheel/FormControl';
 import { StrokeLegend } from '../../components/wheel/StrokeLegend';
 import { advanceMarker } from '../../modules/cycle/editCycle';
 import { getCycleCardLayout, SPLIT_PANEL_WIDTH, TRANSPORT_WIDTH } from './cycleCardLayout';
@@ -18,13 +19,16 @@ import { useCycleControls } from './useCycleControls';
 export function CycleCard(): ReactElement {
   const controls = useCycleControls();
   const { shape, cycle, isEdited, position, transport } = controls;
-  const [isEditorOpen, setIsEditorOpen] = useState(false);
+  // The sheets are outside the arrangement, so that a rotation keeps them open.
+  const [sheet, setSheet] = useState<'editor' | 'shapes' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const choiceProps = { shapeId: shape.id, onChange: controls.selectShape };
 
   // The actions replace the picker, so that a tap on a form cannot discard unsaved edits.
   const header = isEdited ? (
     <ShapeActions controls={controls} />
   ) : (
-    <CyclePicker shapeId={shape.id} onChange={controls.selectShape} />
+    <FormControl {...choiceProps} onCustomPress={() => setSheet('shapes')} />
   );
   const transportRow = (
     <View style={styles.transportRow}>
@@ -47,7 +51,7 @@ export function CycleCard(): ReactElement {
         size={wheelSize}
         position={position}
         onBeatPress={beat => controls.editCycle(advanceMarker(cycle, beat))}
-        onCenterPress={() => setIsEditorOpen(true)}
+        onCenterPress={() => setSheet('editor')}
       />
     );
     return arrangement === 'split' ? (
@@ -75,9 +79,8 @@ export function CycleCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <MeasuredArea>{renderContent}</MeasuredArea>
-      {isEditorOpen && (
-        <CycleEditorSheet controls={controls} onClose={() => setIsEditorOpen(false)} />
-      )}
+      {sheet === 'editor' && <CycleEditorSheet controls={controls} onClose={closeSheet} />}
+      {sheet === 'shapes' && <CustomShapeSheet {...choiceProps} onClose={closeSheet} />}
     </Card>
   );
 }
