@@ -1,13 +1,10 @@
 import type { Services } from '../src/context/services';
-import type { ShareService } from '../src/modules/export/shareService';
 import type { DocumentPicker } from '../src/modules/library/documentPicker';
 import type { KeyValueStorage } from '../src/modules/library/keyValueStorage';
 import type { AudioEngine } from '../src/modules/playback/audioEngine';
+import { createBrowserShare } from './browserShare';
 import { browserSharedContainer } from './browserSharedContainer';
 import type { MemoryFileService } from './memoryFileService';
-
-/** Chromium drops downloads that start in too quick a succession. */
-const DOWNLOAD_INTERVAL_MS = 150;
 
 const browserStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -30,33 +27,6 @@ const documentPicker: DocumentPicker = {
     }),
 };
 
-async function downloadFile(name: string, contents: BlobPart, type: string): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([contents], { type }));
-  link.download = name;
-  link.click();
-  await new Promise(resolve => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
-  URL.revokeObjectURL(link.href);
-}
-
-/** Downloads stand in for the share sheet. */
-function createShareService(files: MemoryFileService): ShareService {
-  return {
-    async shareFiles(paths, mimeType) {
-      for (const path of paths) {
-        const bytes = files.contentsByPath.get(path) as Uint8Array<ArrayBuffer>;
-        await downloadFile(path.split('/').at(-1)!, bytes, mimeType);
-      }
-      return 'completed';
-    },
-    async shareText(text) {
-      await downloadFile('Shared text.txt', text, 'text/plain');
-      return 'completed';
-    },
-    saveFiles: null,
-  };
-}
-
 export function createBrowserServices(
   audioEngine: AudioEngine,
   files: MemoryFileService,
@@ -65,7 +35,7 @@ export function createBrowserServices(
     audioEngine,
     files,
     storage: browserStorage,
-    share: createShareService(files),
+    share: createBrowserShare(files),
     documentPicker,
     haptics: { playTick: () => navigator.vibrate?.(8) },
     sharedContainer: browserSharedContainer,
