@@ -52,6 +52,22 @@ export const exportScenes: Scene[] = [
     await page.getByText(/^[1-9]\d%$/).waitFor();
   }),
   createExportScene('shared', SKETCH, page => downloadExport(page, 'Audio')),
+  createExportScene('saved', SKETCH, async page => {
+    await page.evaluate(() => {
+      window.showDirectoryPicker = () => navigator.storage.getDirectory();
+    });
+    await downloadExport(page, 'MIDI');
+    await pressButton(page, 'Save to device');
+    await page.getByText('Your export was saved.').waitFor();
+  }),
+  createExportScene('save-cancelled', SKETCH, async page => {
+    await page.evaluate(() => {
+      window.showDirectoryPicker = () => Promise.reject(new DOMException('', 'AbortError'));
+    });
+    await downloadExport(page, 'MIDI');
+    await pressButton(page, 'Save to device');
+    await page.getByText('Not saved.').waitFor();
+  }),
   createExportScene('share-failed', SKETCH, async page => {
     await page.evaluate(() => {
       URL.createObjectURL = () => {

@@ -11,6 +11,7 @@ import {
   seedLibrary,
   seedStorage,
 } from '../steps/library';
+import { crashLibrary } from '../steps/recovery';
 import type { Scene } from './scene';
 
 const DAY_MS = 86_400_000;
@@ -100,6 +101,7 @@ export const libraryScenes: Scene[] = [
   ),
   createScene('unreadable', showUnreadableRecords),
   createScene('unreadable-details', showUnreadableRecords, page => pressButton(page, 'Details')),
+  createScene('crashed', page => seedLibrary(page, createContents(1)), crashLibrary),
   createScene('about', showAbout),
   createScene('license', showAbout, page => pressButton(page, 'Artistic License 2.0')),
 ];

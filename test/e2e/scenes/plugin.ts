@@ -4,6 +4,7 @@ import { createNotatedTrack, createPiece } from '../../factories';
 import { createLargeComposition, LONG_SHAPE } from '../../largeComposition';
 import { pressButton } from '../fixtures';
 import { getStep, toggleSwitch } from '../steps/compose';
+import { corruptRecordings } from '../steps/export';
 import {
   chooseComposition,
   chooseHostOption,
@@ -52,6 +53,21 @@ const SET_UPS: Record<string, Scene['setUp']> = {
     );
     await pressButton(page, 'Choose a composition');
     await page.getByRole('alert').waitFor();
+  },
+  async 'plugin-composition-unreadable'(page) {
+    await showPicker(page, 1);
+    await page.evaluate(async () => {
+      const cache = await caches.open('sharedContainer');
+      const requests = (await cache.keys()).filter(({ url }) => url.endsWith('.laras'));
+      await Promise.all(requests.map(request => cache.put(request, new Response('{'))));
+    });
+    await pressCompositionRow(page, 'Evening sketch');
+    await page.getByText('That composition could not be read.').waitFor();
+  },
+  async 'plugin-instruments-failed'(page) {
+    await corruptRecordings(page);
+    await showPiece(page);
+    await page.getByText('Some instruments could not be loaded.').waitFor();
   },
   async 'plugin-recording'(page) {
     await showPiece(page);
