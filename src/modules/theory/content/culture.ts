@@ -45,6 +45,7 @@ export const CULTURAL_CONTEXT: Article = {
     PIECE_SOURCES.keboGiroMeaning,
     SOURCES.rootsKettleGongs,
     PIECE_SOURCES.slendro,
+    citeWikipedia('Wayang'),
     citeWikipedia('Wayang kulit'),
     citeWikipedia('Puspawarna'),
     citeWikipedia('Udan Mas'),
