@@ -42,6 +42,8 @@ test.each([
   ['drum strokes under a heading', `Kendang kalih\npppp pbpp pbpp pbpp\n${FIRST}\n${SECOND}`],
   ['a buka on the drum', `Buka: kendang\n${FIRST}\n${SECOND}`],
   ['a buka on the line of the melody', `Buka: 5672 7372 767(5) ${FIRST}\n${SECOND}`],
+  ['commas between gatra', '.6.5, .3.2, .3.2, .6.5\n.6.5, .6.7, .6.7, .6.5'],
+  ['a comma after every gatra', '. 6 . 5, . 3 . 2, . 3 . 2, . 6 . (5),\n.6.5,.6.7,.6.7,.6.(5),'],
   ['underscores as rests', `_6_5 _3_2 _3_2 _6_5\n${SECOND}`],
   ['stroke letters in brackets', `.6.5(N) .3(P).2(N) .3(P).2(N) .6(P).5(G)\n${SECOND}(G)`],
   ['stroke letters after a space', `. 6 . 5 N . 3 P . 2 N . 3 P . 2 N . 6 P . 5 G\n${SECOND} G`],
@@ -55,6 +57,19 @@ test.each(['2-1-2-3 2-1-2-6 2-1-2-3 2-1-2-6', '2, 1, 2, 3, 2, 1, 2, 6\n2, 1, 2, 
     expectMelody(text, '2123 2126 2123 2126');
   },
 );
+
+test.each(['2123 2126, 2123 2126,', '2126, 2126, 2126, 2123', '5,6,12, 3212, 3212, 216,5,'])(
+  'reads the commas of %j as low notes',
+  text => {
+    expectMelody(text, text);
+  },
+);
+
+test('reads the commas of a shared track as low notes', () => {
+  const notes = '2123, 2126, 2123, 212(6)';
+
+  expectMelody(`Form: Ketawang\nInstrument: Gambang\n${notes}`, notes);
+});
 
 test.each([`${FIRST} dua kali\n${SECOND}`, `${FIRST}x2\n${SECOND}`, `${FIRST} 2x / ${SECOND}`])(
   'repeats only the first gongan of %j',

@@ -16,6 +16,7 @@ import { readHeader, type NotationHeader } from './notationHeader';
 import type { NotationStyle } from './notationStyles';
 import { getEndBeat, placeLines, placeTokens, type PlacedToken } from './placeLines';
 import { readMelodyLines, type MelodyLine } from './readMelodyLines';
+import { removeGatraCommas } from './removeGatraCommas';
 
 export const MAX_NOTATION_LENGTH = 20_000;
 
@@ -139,7 +140,7 @@ export function readNotation(text: string, choices: NotationChoices = {}): Notat
   const refusal =
     (isTooLong && TOO_LONG_PROBLEM) ||
     (hasTooManyNotes(notesLines, header.subdivision) && TOO_MANY_BEATS_PROBLEM);
-  const linesToRead = refusal ? [] : notesLines;
+  const linesToRead = refusal ? [] : removeGatraCommas(notesLines, headerLines);
 
   const attempts = findCandidateStyles(linesToRead).map(style =>
     attemptStyle(linesToRead, style, header, knownCycle),
