@@ -29,14 +29,14 @@ interface Options {
 }
 
 /** Without a cycle, the notation is one gongan with no other strokes. */
-function read(notation: string, { cycle, tuning = 'slendro' }: Options = {}) {
+function createMelody(notation: string, { cycle, tuning = 'slendro' }: Options = {}) {
   const track = createNotatedTrack('saron', notation);
   const strokes = track.steps.map((_, index) => (index === track.steps.length - 1 ? 'gong' : null));
   return readMelody(track, cycle ?? createCycle(strokes), tuning)!;
 }
 
-function derive(instrument: PartInstrument, notation: string, options: Options = {}) {
-  return arrangeMelody(read(notation, options), [instrument], options.style)[0];
+function derivePart(instrument: PartInstrument, notation: string, options: Options = {}) {
+  return arrangeMelody(createMelody(notation, options), [instrument], options.style)[0];
 }
 
 /** Returns the strokes as a score writes them, with each beat's strokes leading up to it. */
@@ -59,7 +59,7 @@ function formatDrumStrokes(track: Track) {
 
 describe('demung and slenthem', () => {
   test.each(['saronDemung', 'slenthem'] as const)('%s plays the balungan itself', instrument => {
-    expect(derive(instrument, '.2.3 .1.6,').steps).toEqual(parseSteps('.2.3 .1.6,'));
+    expect(derivePart(instrument, '.2.3 .1.6,').steps).toEqual(parseSteps('.2.3 .1.6,'));
   });
 
   test("keep the melody track's subdivision and octave", () => {
@@ -75,11 +75,11 @@ describe('demung and slenthem', () => {
 
 describe('peking', () => {
   test('repeats each tone half a beat late in irama tanggung', () => {
-    expectOpening(derive('saronPeking', MLAKU_16), '6223 3221 1');
+    expectOpening(derivePart('saronPeking', MLAKU_16), '6223 3221 1');
   });
 
   test('fills the rests with one stroke a beat in irama lancar', () => {
-    expectOpening(derive('saronPeking', KEBO_GIRO_GONGAN, { cycle: LANCARAN }), '5665 5332');
+    expectOpening(derivePart('saronPeking', KEBO_GIRO_GONGAN, { cycle: LANCARAN }), '5665 5332');
   });
 
   test.each([
@@ -90,29 +90,31 @@ describe('peking', () => {
     ['pelog', '6627', '7766 2277'],
     ['pelog', '6621', '5566 2211'],
   ] as const)('takes an adjacent key for a held tone: %s %s', (tuning, notation, expected) => {
-    expect(derive('saronPeking', notation, { tuning }).steps).toEqual(parseSteps(expected));
+    expect(derivePart('saronPeking', notation, { tuning }).steps).toEqual(parseSteps(expected));
   });
 });
 
 describe('mipil', () => {
   test('the barung plays each pair twice', () => {
-    expectOpening(derive('bonangBarung', MLAKU_16), '2323 2121');
+    expectOpening(derivePart('bonangBarung', MLAKU_16), '2323 2121');
   });
 
   test('the panerus plays twice as fast, with a breath', () => {
-    expectOpening(derive('bonangPanerus', MLAKU_16), '232. 2323 212. 2121');
+    expectOpening(derivePart('bonangPanerus', MLAKU_16), '232. 2323 212. 2121');
   });
 
   test('the barung holds a tone with a broken repetition', () => {
-    expectOpening(derive('bonangBarung', '33.. 6532'), '333. 33.. 6565 3232');
+    expectOpening(derivePart('bonangBarung', '33.. 6532'), '333. 33.. 6565 3232');
   });
 
   test('the stroke that leads to beat 1 follows the gong on the grid', () => {
-    expect(derive('bonangBarung', '2321 3216').steps).toEqual(parseSteps('323 2121 3232 1616 2'));
+    expect(derivePart('bonangBarung', '2321 3216').steps).toEqual(
+      parseSteps('323 2121 3232 1616 2'),
+    );
   });
 
   test('pairs are counted back from the gong in a cycle of five beats', () => {
-    expectOpening(derive('bonangBarung', '5 2321'), '15 2323 2121');
+    expectOpening(derivePart('bonangBarung', '5 2321'), '15 2323 2121');
   });
 });
 
@@ -120,12 +122,15 @@ describe('gembyang', () => {
   test.each(['bonangBarung', 'bonangPanerus'] as const)(
     '%s strikes the coming seleh on the kethuk beats',
     instrument => {
-      expectOpening(derive(instrument, KEBO_GIRO_GONGAN, { cycle: LANCARAN }), '5.5. 2.2. 2.2.');
+      expectOpening(
+        derivePart(instrument, KEBO_GIRO_GONGAN, { cycle: LANCARAN }),
+        '5.5. 2.2. 2.2.',
+      );
     },
   );
 
   test.each(TUNINGS)('sounds in two octaves in %s', tuning => {
-    const track = derive('bonangBarung', KEBO_GIRO_GONGAN, { cycle: LANCARAN, tuning });
+    const track = derivePart('bonangBarung', KEBO_GIRO_GONGAN, { cycle: LANCARAN, tuning });
     const [first, second] = getStepSamples(track, track.steps[0]!, tuning);
 
     expect(Math.abs(first.octave - second.octave)).toBe(1);
@@ -137,16 +142,16 @@ describe('imbal', () => {
   const notation = '.5.3 .5.3 .5.3 .6.5';
 
   test('the barung takes the on-beat strokes of 2153', () => {
-    expectOpening(derive('bonangBarung', notation, options), '.1.3 .1.3');
+    expectOpening(derivePart('bonangBarung', notation, options), '.1.3 .1.3');
   });
 
   test('the panerus takes the off-beat strokes of 2153', () => {
-    expectOpening(derive('bonangPanerus', notation, options), '2.5. 2.5.');
+    expectOpening(derivePart('bonangPanerus', notation, options), '2.5. 2.5.');
   });
 
   test('both sound in the same octave', () => {
     const [barungHz, panerusHz] = (['bonangBarung', 'bonangPanerus'] as const).map(instrument => {
-      const track = derive(instrument, notation, options);
+      const track = derivePart(instrument, notation, options);
       return getStepSamples(track, { degree: 3, octave: 0 }, 'slendro')[0].measuredHz!;
     });
 
@@ -156,7 +161,7 @@ describe('imbal', () => {
 
 describe('kempyang and kendhang', () => {
   test('the kempyang strikes the odd beats', () => {
-    const { steps } = derive('kempyang', MLAKU_16, { cycle: KETAWANG });
+    const { steps } = derivePart('kempyang', MLAKU_16, { cycle: KETAWANG });
 
     expect(steps.flatMap((step, index) => (step ? [index + 1] : []))).toEqual([
       1, 3, 5, 7, 9, 11, 13, 15,
@@ -164,13 +169,13 @@ describe('kempyang and kendhang', () => {
   });
 
   test('every gongan of a lancaran has the ordinary drum pattern', () => {
-    const track = derive('kendhang', KEBO_GIRO_GONGAN.repeat(2), { cycle: LANCARAN });
+    const track = derivePart('kendhang', KEBO_GIRO_GONGAN.repeat(2), { cycle: LANCARAN });
 
     expect(formatDrumStrokes(track)).toBe('pppp pbpp pbpp pbpp pppp pbpp pbpp pbpp');
   });
 
   test('the ladrang pattern leaves out ket and thong', () => {
-    expect(formatDrumStrokes(derive('kendhang', MLAKU_32, { cycle: LADRANG }))).toBe(
+    expect(formatDrumStrokes(derivePart('kendhang', MLAKU_32, { cycle: LADRANG }))).toBe(
       `${'..bp '.repeat(12)}pbp. b.pb ..bp ..bp`,
     );
   });
@@ -179,7 +184,7 @@ describe('kempyang and kendhang', () => {
     ['kempyang', LANCARAN, 'It plays only in Ketawang and Ladrang'],
     ['kendhang', KETAWANG, 'We have drum patterns only for Lancaran and Ladrang'],
   ] as const)('%s is refused with a reason in the wrong form', (instrument, cycle, expected) => {
-    expect(findPartProblem(read(MLAKU_16, { cycle }), instrument)).toBe(expected);
+    expect(findPartProblem(createMelody(MLAKU_16, { cycle }), instrument)).toBe(expected);
   });
 });
 
@@ -190,7 +195,7 @@ describe('suggestions', () => {
     ['a ketawang', '.2.3 .2.1 .3.2 .1.6,', KETAWANG, 'mipil', ['kempyang']],
     ['a ladrang', MLAKU_32, LADRANG, 'mipil', ['kempyang', 'kendhang']],
   ] as const)('follow the form of %s', (_, notation, cycle, expectedStyle, expectedExtras) => {
-    const melody = read(notation, { cycle });
+    const melody = createMelody(notation, { cycle });
 
     expect(suggestBonangStyle(melody)).toBe(expectedStyle);
     expect(suggestParts(melody)).toEqual([

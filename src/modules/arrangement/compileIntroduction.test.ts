@@ -11,7 +11,7 @@ import { readMelody } from './melody';
 
 const BUKA = '.... 5672 7372 7675';
 
-function compile(buka: string, style?: BonangStyle) {
+function compileWithBuka(buka: string, style?: BonangStyle) {
   const saron = createNotatedTrack();
   const parts = arrangeMelody(readMelody(saron, LANCARAN, 'pelog')!, undefined, style);
   const schedule = compileSchedule(createPiece([saron, ...parts]), LANCARAN, 'pelog');
@@ -29,40 +29,51 @@ function listOpening(schedule: Schedule, instrument: string) {
 }
 
 test('starts on the first note of the buka, and loops without it', () => {
-  expect(compile(BUKA)).toMatchObject({ startBeat: -12, loopStartBeat: 0, loopEndBeat: 16 });
+  expect(compileWithBuka(BUKA)).toMatchObject({
+    startBeat: -12,
+    loopStartBeat: 0,
+    loopEndBeat: 16,
+  });
 });
 
 test('gives the buka to the bonang barung, ending a beat before beat 1', () => {
-  expect(listOpening(compile('7675'), 'bonangBarung')).toEqual(['-4:7', '-3:6', '-2:7', '-1:5']);
+  expect(listOpening(compileWithBuka('7675'), 'bonangBarung')).toEqual([
+    '-4:7',
+    '-3:6',
+    '-2:7',
+    '-1:5',
+  ]);
 });
 
 test('strikes gong and kenong with the last note', () => {
-  const schedule = compile(BUKA);
+  const schedule = compileWithBuka(BUKA);
 
   expect(listOpening(schedule, 'gongAgeng')).toEqual(['-1:1']);
   expect(listOpening(schedule, 'kenong')).toEqual(['-1:5']);
 });
 
 test('leads in with ttpb .p.p on the drum', () => {
-  expect(listOpening(compile(BUKA), 'kendhang').join(' ')).toBe('-8:3 -7:3 -6:2 -5:1 -3:2 -1:2');
+  expect(listOpening(compileWithBuka(BUKA), 'kendhang').join(' ')).toBe(
+    '-8:3 -7:3 -6:2 -5:1 -3:2 -1:2',
+  );
 });
 
 test('shortens the lead-in to a short buka', () => {
-  expect(listOpening(compile('75'), 'kendhang')).toEqual(['-1:2']);
+  expect(listOpening(compileWithBuka('75'), 'kendhang')).toEqual(['-1:2']);
 });
 
 test('the ensemble joins on the gong', () => {
-  expect(listOpening(compile(BUKA), 'saron')).toEqual(['-1:5']);
+  expect(listOpening(compileWithBuka(BUKA), 'saron')).toEqual(['-1:5']);
 });
 
 test('the bonang leads from the gong into beat 1', () => {
-  expect(listOpening(compile('5', 'mipil'), 'bonangBarung')).toEqual(['-1:5', '-0.5:5']);
+  expect(listOpening(compileWithBuka('5', 'mipil'), 'bonangBarung')).toEqual(['-1:5', '-0.5:5']);
 });
 
 test('the ensemble waits for beat 1 if the buka ends on another tone', () => {
-  expect(listOpening(compile('5672'), 'saron')).toEqual([]);
+  expect(listOpening(compileWithBuka('5672'), 'saron')).toEqual([]);
 });
 
 test('a buka of rests adds nothing', () => {
-  expect(compile('....').startBeat).toBe(0);
+  expect(compileWithBuka('....').startBeat).toBe(0);
 });

@@ -12,7 +12,7 @@ const slenthem = { ...saron, id: 'slenthem', instrument: 'slenthem' };
 const piece = createPiece([saron, slenthem], { tempo: 120 });
 const kenongPart = getBaseParts(LANCARAN).find(part => part.name === 'Kenong');
 
-function compile(fields = {}, composition = piece) {
+function compileSession(fields = {}, composition = piece) {
   return compileLesson(createSession(composition, fields), 'pelog');
 }
 
@@ -25,21 +25,21 @@ function getDegrees(lesson) {
 }
 
 test('counts in with four drum beats when there is no buka', () => {
-  const lesson = compile();
+  const lesson = compileSession();
 
   expect(lesson.schedule.startBeat).toBe(-4);
   expect(findTrack(lesson, 'countIn').events.map(event => event.beat)).toEqual([-4, -3, -2, -1]);
 });
 
 test('leads in with the buka, which the player is not asked to play', () => {
-  const lesson = compile({ buka: BUKA });
+  const lesson = compileSession({ buka: BUKA });
 
   expect(lesson.schedule.startBeat).toBe(-12);
   expect(lesson.notes[0].beat).toBe(1);
 });
 
 test('leaves only the part silent when it is played alone', () => {
-  const lesson = compile({ stage: 'alone' });
+  const lesson = compileSession({ stage: 'alone' });
 
   expect(findTrack(lesson, saron.id).events).toEqual([]);
   expect(findTrack(lesson, slenthem.id).events).toHaveLength(16);
@@ -52,23 +52,23 @@ test('sounds a part that the mixer silences', () => {
     { ...slenthem, solo: true },
   ]);
 
-  expect(findTrack(compile({}, mixedPiece), saron.id).gain).toBeGreaterThan(0);
+  expect(findTrack(compileSession({}, mixedPiece), saron.id).gain).toBeGreaterThan(0);
 });
 
 test('sounds a muted base when one of its strokes is the part', () => {
-  const lesson = compile({ part: kenongPart }, { ...piece, baseMuted: true });
+  const lesson = compileSession({ part: kenongPart }, { ...piece, baseMuted: true });
 
   expect(findTrack(lesson, kenongPart.id).gain).toBeGreaterThan(0);
 });
 
 test("writes out the kenong's part, with its stroke on the gong", () => {
-  const { track } = compile({ part: kenongPart });
+  const { track } = compileSession({ part: kenongPart });
 
   expect(track.steps.slice(0, 16)).toEqual(parseSteps('...2 ...2 ...5 ...5'));
 });
 
 test('loops one gongan from beat 0, after a count-in', () => {
-  const lesson = compile({ loopedGonganIndex: 1, buka: BUKA });
+  const lesson = compileSession({ loopedGonganIndex: 1, buka: BUKA });
 
   expect(lesson.schedule).toMatchObject({ startBeat: -4, loopStartBeat: 0, loopEndBeat: 16 });
   expect(getDegrees(lesson)).toBe('65676765');
@@ -78,5 +78,5 @@ test.each([
   { tempo: 120, expectedTempo: 60 },
   { tempo: 50, expectedTempo: 40 },
 ])('plays $tempo BPM at $expectedTempo BPM at half speed', ({ tempo, expectedTempo }) => {
-  expect(compile({ speed: 0.5 }, { ...piece, tempo }).schedule.tempo).toBe(expectedTempo);
+  expect(compileSession({ speed: 0.5 }, { ...piece, tempo }).schedule.tempo).toBe(expectedTempo);
 });
