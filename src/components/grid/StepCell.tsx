@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { Step } from '../../modules/composition/track';
 import type { InstrumentId } from '../../modules/instruments/instruments';
 import { colors, fonts } from '../theme';
@@ -8,7 +8,6 @@ import { getNoteColors, type NoteState } from './noteAppearance';
 import { describeStepSymbol, getStepSymbol } from './stepSymbol';
 
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: 'Clear' }];
-const SILENT_BORDER_WIDTH = 1;
 
 interface Props {
   layout: GridLayout;
@@ -31,58 +30,50 @@ function describeStep({ instrument, step, noteState, layout }: Props): string {
 }
 
 /**
- * Exactly one view, since a screen holds hundreds. `StepGrid` has one gesture for all its cells,
- * and `StepDots` draws their dots.
+ * At most two views, since a screen holds hundreds: `StepGrid` has one gesture for all its cells,
+ * and `StepDots` draws their dots. It cannot be one `Text`, whose actions VoiceOver does not offer.
  */
 export const StepCell = memo(function Cell(props: Props): ReactElement {
   const { layout, cellIndex, step, noteState, instrument, trackName, isSelected } = props;
-  const frame = {
+  const { fill, ink } = getNoteColors(instrument, noteState);
+  const symbol = step && getStepSymbol(instrument, step, layout);
+  const appearance = {
     ...getCellOrigin(layout, cellIndex),
     width: layout.cellWidth,
     height: layout.cellHeight,
     borderRadius: getCellRadius(layout),
+    backgroundColor: step ? fill : colors.raised,
   };
-  const accessibilityProps = {
-    accessible: true,
-    role: 'button' as const,
-    'aria-label': `${trackName} step ${cellIndex + 1}, ${describeStep(props)}`,
-    accessibilityState: { selected: isSelected },
-    accessibilityActions: SCREEN_READER_ACTIONS,
-    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
-      (nativeEvent.actionName === 'activate' ? props.onPress : props.onClear)(cellIndex),
-  };
-  if (!step) {
-    return <View {...accessibilityProps} style={[styles.rest, frame]} />;
-  }
 
-  const { fill, ink } = getNoteColors(instrument, noteState);
-  const { text, fontSize } = getStepSymbol(instrument, step, layout);
-  const isSilent = noteState === 'silent';
-  const lineHeight = 2 * Math.ceil(fontSize * 0.6);
-  const borderWidth = isSilent ? SILENT_BORDER_WIDTH : 0;
-  const paddingVertical = (layout.cellHeight - lineHeight) / 2 - borderWidth;
   return (
-    <Text
-      {...accessibilityProps}
-      allowFontScaling={false}
-      style={[
-        styles.note,
-        isSilent && styles.silent,
-        { ...frame, backgroundColor: fill, color: ink, fontSize, lineHeight, paddingVertical },
-      ]}
+    <View
+      accessible
+      role="button"
+      aria-label={`${trackName} step ${cellIndex + 1}, ${describeStep(props)}`}
+      accessibilityState={{ selected: isSelected }}
+      accessibilityActions={SCREEN_READER_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        (nativeEvent.actionName === 'activate' ? props.onPress : props.onClear)(cellIndex)
+      }
+      style={[styles.cell, appearance, noteState === 'silent' && styles.silent]}
     >
-      {text}
-    </Text>
+      {symbol && (
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.symbol,
+            { color: ink, fontSize: symbol.fontSize, lineHeight: symbol.fontSize * 1.2 },
+          ]}
+        >
+          {symbol.text}
+        </Text>
+      )}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  rest: { position: 'absolute', backgroundColor: colors.raised },
-  note: {
-    position: 'absolute',
-    fontFamily: fonts.bold,
-    textAlign: 'center',
-    includeFontPadding: false,
-  },
-  silent: { borderWidth: SILENT_BORDER_WIDTH, borderStyle: 'dashed', borderColor: colors.danger },
+  cell: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  silent: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.danger },
+  symbol: { fontFamily: fonts.bold, textAlign: 'center', includeFontPadding: false },
 });

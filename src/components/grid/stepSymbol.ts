@@ -26,15 +26,18 @@ export function describeStepSymbol(
     : name;
 }
 
-/** Returns a note as its player reads it: a digit or a drum stroke. A one-pitch gong has a dot. */
+/** Returns a note as its player reads it: a digit or a drum stroke. null for a one-pitch gong. */
 export function getStepSymbol(
   instrument: InstrumentId,
   note: Note,
   layout: GridLayout,
-): { text: string; fontSize: number } {
+): { text: string; fontSize: number } | null {
+  if (INSTRUMENTS[instrument].hasSinglePitch) {
+    return null;
+  }
   const fontSize = getDigitFontSize(layout);
   if (instrument !== 'kendhang') {
-    return { text: INSTRUMENTS[instrument].hasSinglePitch ? '' : String(note.degree), fontSize };
+    return { text: String(note.degree), fontSize };
   }
 
   const { name, symbol } = getKendhangStroke(note.degree);

@@ -52,7 +52,7 @@ async function pressControl(label) {
   await act(async () => fireEvent.press(screen.getByLabelText(label)));
 }
 
-async function runStepAction(label, actionName = 'activate') {
+async function runAccessibilityAction(label, actionName = 'activate') {
   await act(async () =>
     fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } }),
   );
@@ -72,7 +72,7 @@ function getRenderedTrackNames() {
 describe('rendering', () => {
   test('an edit renders only its own row', async () => {
     await renderCompose();
-    await runStepAction('Saron step 1, rest');
+    await runAccessibilityAction('Saron step 1, rest');
     StepGrid.mockClear();
 
     await pressControl('Enter 3');
@@ -82,7 +82,7 @@ describe('rendering', () => {
 
   test('an edit of 12 tracks at 4x over 64 beats renders two cells', async () => {
     await renderCompose(createLargeComposition(1));
-    await runStepAction('Saron step 1, 1');
+    await runAccessibilityAction('Saron step 1, 1');
     getStepSymbol.mockClear();
 
     await pressControl('Enter 6');
@@ -104,7 +104,7 @@ describe('rendering', () => {
 
 test('a key sounds its note in the chosen octave', async () => {
   const { audioEngine } = await renderCompose();
-  await runStepAction('Gambang step 1, rest');
+  await runAccessibilityAction('Gambang step 1, rest');
 
   await pressControl('High');
   await pressControl('Enter high 2');
@@ -118,7 +118,7 @@ test('a step of a later gongan is edited in that gongan', async () => {
   const { store } = await renderCompose(TWO_GONGAN);
   await pressControl('Gongan 2');
 
-  await runStepAction('Saron step 2, 1', 'longpress');
+  await runAccessibilityAction('Saron step 2, 1', 'longpress');
 
   expect(selectTracks(store.getState())[0].steps).toEqual(
     TWO_GONGAN.tracks[0].steps.with(17, null),
@@ -128,9 +128,19 @@ test('a step of a later gongan is edited in that gongan', async () => {
 test('a screen reader can clear a step', async () => {
   await renderCompose();
 
-  await runStepAction('Saron step 2, 6', 'longpress');
+  await runAccessibilityAction('Saron step 2, 6', 'longpress');
 
   expect(screen.getByLabelText('Saron step 2, rest')).toBeOnTheScreen();
+});
+
+test('a screen reader can lower a track’s volume', async () => {
+  const { store } = await renderCompose(
+    createPiece([createNotatedTrack('saron', undefined, { volume: 0.8 })]),
+  );
+
+  await runAccessibilityAction('Saron volume', 'decrement');
+
+  expect(selectTracks(store.getState())[0].volume).toBe(0.7);
 });
 
 test('a screen reader opens a row too dense for digits into cells', async () => {
@@ -139,7 +149,7 @@ test('a screen reader opens a row too dense for digits into cells', async () => 
     320,
   );
 
-  await runStepAction('Gambang steps, 64 notes');
+  await runAccessibilityAction('Gambang steps, 64 notes');
 
   expect(screen.getByLabelText('Gambang step 1, 1')).toBeSelected();
 });
@@ -148,7 +158,7 @@ describe('during playback', () => {
   test('an edit reaches the engine without a restart', async () => {
     const { audioEngine } = await renderCompose();
     await pressControl('Play composition');
-    await runStepAction('Saron step 1, rest');
+    await runAccessibilityAction('Saron step 1, rest');
 
     await pressControl('Enter 3');
 
@@ -168,7 +178,7 @@ describe('during playback', () => {
   test('the view stays put while the user is editing', async () => {
     const { audioEngine } = await renderCompose(TWO_GONGAN);
     await pressControl('Play composition');
-    await runStepAction('Saron step 1, rest');
+    await runAccessibilityAction('Saron step 1, rest');
 
     await playBeats(audioEngine, 24);
 
