@@ -8,13 +8,17 @@ import {
   type Cycle,
 } from '../../modules/cycle/cycleShape';
 import { advanceMarker, resizeCycle } from '../../modules/cycle/editCycle';
+import { clamp } from '../../utils/math';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 import { colors, spacing } from '../theme';
 import { CycleWheel } from './CycleWheel';
 import { StrokeLegend } from './StrokeLegend';
 
+const MIN_WHEEL_SIZE = 160;
 const MAX_WHEEL_SIZE = 460;
+/** The sheet's title, picker, legend, beat count and footer, above and below the wheel. */
+const SURROUNDING_HEIGHT = 340;
 
 interface Props {
   cycle: Cycle;
@@ -25,7 +29,12 @@ interface Props {
 /** A large wheel with its beat count and legend, sized for a `Sheet`. */
 export function CycleEditor({ cycle, onChange, position }: Props): ReactElement {
   const { width, height, isShort } = useLayout();
-  const wheelSize = Math.min(width - 2 * spacing.lg, height * 0.5, MAX_WHEEL_SIZE);
+  const freeHeight = Math.min(height * 0.5, isShort ? height : height - SURROUNDING_HEIGHT);
+  const wheelSize = clamp(
+    Math.min(width - 2 * spacing.lg, freeHeight),
+    MIN_WHEEL_SIZE,
+    MAX_WHEEL_SIZE,
+  );
 
   return (
     <View style={[styles.editor, isShort && styles.shortEditor]}>
