@@ -37,7 +37,7 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
   const gonganIndex = useDeferredSelector(selectGonganIndex);
   const tuning = useDeferredSelector(selectTuning);
   // The screen around the list shows first.
-  const hasCards = useDeferredValue(true, false);
+  const isReady = useDeferredValue(true, false);
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const audibleTracks = getAudibleTracks(tracks);
@@ -59,10 +59,13 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
   };
   const scrollProps = useScrollToReveal<Track>(getSelectionSpan());
 
+  if (!isReady) {
+    return <View style={styles.placeholder} />;
+  }
   return (
     <FlatList
       {...scrollProps}
-      data={hasCards ? tracks : []}
+      data={tracks}
       initialNumToRender={3}
       maxToRenderPerBatch={3}
       windowSize={WINDOW_SIZE}
@@ -88,11 +91,12 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
         />
       )}
       ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={hasCards ? footer : null}
+      ListFooterComponent={footer}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  placeholder: { flex: 1 },
   footer: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });
