@@ -9,7 +9,8 @@ const VIEWPORTS = [
   { width: 1180, height: 820 },
 ];
 
-const SETTLE_DURATION_MS = 300;
+/** Longer than the delay before a load shows its spinner. */
+const SETTLE_DURATION_MS = 500;
 
 for (const viewport of VIEWPORTS) {
   const sizeName = `${viewport.width}x${viewport.height}`;
@@ -20,11 +21,15 @@ for (const viewport of VIEWPORTS) {
     for (const scene of loadScenes()) {
       test(scene.name, async ({ page }) => {
         await scene.setUp(page);
-        if (!/loading|progress/.test(scene.name)) {
+        await page.waitForTimeout(SETTLE_DURATION_MS);
+        if (!scene.hasSpinner) {
           await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
         }
         await page.evaluate(() => document.fonts.ready);
-        await page.waitForTimeout(SETTLE_DURATION_MS);
+        // The page is idle only after the renders that React has deferred.
+        await page.evaluate(
+          () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 3000 })),
+        );
         await page.screenshot({ path: `build/screenshots/${sizeName}/${scene.name}.png` });
       });
     }

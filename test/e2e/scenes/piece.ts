@@ -37,6 +37,7 @@ export const pieceScenes: Scene[] = [
   { name: 'piece-listening', setUp: page => listenTo(page, 'Wilujeng') },
   {
     name: 'piece-finishing',
+    hasSpinner: true,
     async setUp(page) {
       await listenTo(page, 'Asmaradana');
       await pressButton(page, 'Finish at the next gong');

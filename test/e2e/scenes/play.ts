@@ -54,6 +54,7 @@ export const playScenes: Scene[] = [
   { name: 'play-kethuk', setUp: page => chooseMoreInstrument(page, 'Kethuk') },
   {
     name: 'play-loading',
+    hasSpinner: true,
     setUp: async page => {
       await page.route('**/samples/gambang*', () => {});
       await chooseOption(page, 'Gambang');

@@ -30,7 +30,10 @@ export const practiceScenes: Scene[] = [
   {
     name: 'practice-longest',
     setUp: async page => {
-      const composition = { ...createLargeComposition(8), name: 'Long title '.repeat(5) + 'again' };
+      const largest = createLargeComposition(8);
+      // A small window mounts only the first tracks.
+      const tracks = largest.tracks.filter(track => track.instrument === 'gambang');
+      const composition = { ...largest, tracks, name: 'Long title '.repeat(5) + 'again' };
       await practiseComposition(page, composition, 'Gambang', { shapes: [LONG_SHAPE] });
       await chooseOption(page, 'Play alone');
     },

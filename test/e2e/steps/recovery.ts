@@ -16,7 +16,12 @@ export async function crashLibrary(page: Page) {
         throw injectedError;
       },
     });
-    // React logs the error that it contains. Any other one still fails the test.
+    // React logs the error that it contains, and reports one from a low-priority render as a cause.
+    // Any other error still fails the test.
+    addEventListener(
+      'error',
+      event => event.error?.cause === injectedError && event.preventDefault(),
+    );
     console.error = (...values) => values.includes(injectedError) || logError(...values);
     return () => {
       Object.assign(Date.prototype, { toDateString });
