@@ -5,7 +5,7 @@ import type { Step } from '../../modules/composition/track';
 import { isMelodic } from '../../modules/composition/trackRange';
 import { INSTRUMENTS, type InstrumentId } from '../../modules/instruments/instruments';
 import type { Note } from '../../modules/instruments/note';
-import { getCirclePath, getOctaveDotPath } from '../kepatihan/paths';
+import { getCirclePath, getOctaveDotPath } from '../svgPaths';
 import { colors } from '../theme';
 import { getCellOrigin, type GridLayout } from './gridLayout';
 import { getNoteColors } from './noteAppearance';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { getBeatStrokes, type Cycle } from '../../modules/cycle/cycleShape';
-import { StrokeGlyph } from '../wheel/StrokeGlyph';
+import { StrokeGlyphs } from '../wheel/StrokeGlyphs';
 import { getCellOrigin, getGridLayout, type GridLayout } from './gridLayout';
 import { Playhead } from './Playhead';
 
@@ -23,21 +23,14 @@ const RulerGlyphs = memo(function Glyphs({
   layout,
   width,
 }: Pick<Props, 'cycle' | 'width'> & { layout: GridLayout }): ReactElement {
+  const glyphs = getBeatStrokes(cycle).map((stroke, index) => {
+    const { left, top } = getCellOrigin(layout, index);
+    return { stroke, x: left + layout.cellWidth / 2, y: top + ROW_HEIGHT / 2 };
+  });
   return (
     <View>
       <Svg width={width} height={layout.height}>
-        {getBeatStrokes(cycle).map((stroke, index) => {
-          const { left, top } = getCellOrigin(layout, index);
-          return (
-            <StrokeGlyph
-              key={index}
-              stroke={stroke}
-              x={left + layout.cellWidth / 2}
-              y={top + ROW_HEIGHT / 2}
-              size={Math.min(ROW_HEIGHT, layout.cellWidth)}
-            />
-          );
-        })}
+        <StrokeGlyphs glyphs={glyphs} size={Math.min(ROW_HEIGHT, layout.cellWidth)} />
       </Svg>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Defs, LinearGradient, RadialGradient, Stop } from 'react-native-svg';
 import { renderGradientStops } from '../renderGradientStops';
 import { gradients, type GradientStops } from '../theme';
@@ -79,7 +79,7 @@ export function createFillGetter(idPrefix: string): GetFill {
 }
 
 /** The gradients of one drawing. All light comes from the top left. */
-export function Materials({ idPrefix }: { idPrefix: string }): ReactElement {
+export const Materials = memo(function Gradients({ idPrefix }: { idPrefix: string }) {
   return (
     <Defs>
       {Object.entries(HORIZONTAL_GRADIENTS).map(([name, stops]) => (
@@ -105,4 +105,4 @@ export function Materials({ idPrefix }: { idPrefix: string }): ReactElement {
       </LinearGradient>
     </Defs>
   );
-}
+});

@@ -5,7 +5,7 @@ import { STROKES } from '../../modules/cycle/cycleShape';
 import { capitalizeText } from '../../utils/text';
 import { Text } from '../Text';
 import { colors, spacing, strokeColors } from '../theme';
-import { getStrokeMarkPath } from './paths';
+import { getStrokeMarkPath } from '../svgPaths';
 
 const MARK_SIZE = 16;
 

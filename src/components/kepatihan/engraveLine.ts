@@ -4,7 +4,7 @@ import { getKendhangStroke } from '../../modules/instruments/kendhang';
 import type { Note } from '../../modules/instruments/note';
 import { getRhythm } from './beams';
 import { getStepX, type Metrics } from './metrics';
-import { getCirclePath, getOctaveDotPath, getStrokeMarkPath } from './paths';
+import { getCirclePath, getOctaveDotPath, getStrokeMarkPath } from '../svgPaths';
 import type { Phrase } from './phrase';
 
 /** One line of notation. Every shape of one colour is in one SVG path. */

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import Svg from 'react-native-svg';
 import type { Stroke } from '../../modules/cycle/cycleShape';
-import { StrokeGlyph } from './StrokeGlyph';
+import { StrokeGlyphs } from './StrokeGlyphs';
 
 interface Props {
   /** null draws an empty beat. */
@@ -12,7 +12,7 @@ interface Props {
 export const StrokeMarker = memo(function StrokeMarkerView({ stroke, size }: Props) {
   return (
     <Svg width={size} height={size} aria-hidden>
-      <StrokeGlyph stroke={stroke} x={size / 2} y={size / 2} size={size} />
+      <StrokeGlyphs glyphs={[{ stroke, x: size / 2, y: size / 2 }]} size={size} />
     </Svg>
   );
 });

@@ -6,7 +6,7 @@ import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import type { Stroke } from '../../modules/cycle/cycleShape';
 import { modulo } from '../../utils/math';
 import { strokeColors } from '../theme';
-import { StrokeGlyph } from './StrokeGlyph';
+import { StrokeGlyphs } from './StrokeGlyphs';
 import { getBeatPoint, getSoundingBeat, type WheelGeometry } from './wheelGeometry';
 
 /** An introduction has no strokes before its closing gong, which is at this position. */
@@ -59,7 +59,7 @@ export function StrokePulse({ stroke, beatStrokes, geometry, position }: Props):
           </RadialGradient>
         </Defs>
         <Circle cx={radius} cy={radius} r={radius} fill={`url(#${id})`} />
-        <StrokeGlyph stroke={stroke} x={radius} y={radius} size={glyphSize} />
+        <StrokeGlyphs glyphs={[{ stroke, x: radius, y: radius }]} size={glyphSize} />
       </Svg>
     </Animated.View>
   );

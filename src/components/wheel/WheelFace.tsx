@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { getBeatStrokes, type Cycle } from '../../modules/cycle/cycleShape';
 import { colors } from '../theme';
-import { StrokeGlyph } from './StrokeGlyph';
+import { StrokeGlyphs } from './StrokeGlyphs';
 import { getBeatPoint, getWheelGeometry } from './wheelGeometry';
 
 /** Without the empty beats between them, markers need not shrink beyond this beat count. */
@@ -21,8 +21,8 @@ export const WheelFace = memo(function WheelFaceView({ cycle, size, hasEmptyBeat
   const { gongSize, markerSize } = hasEmptyBeats
     ? geometry
     : getWheelGeometry(size, Math.min(cycle.beats, MAX_SIZING_BEAT_COUNT));
-  const beats = getBeatStrokes(cycle)
-    .map((stroke, index) => ({ stroke, beat: index + 1 }))
+  const glyphs = getBeatStrokes(cycle)
+    .map((stroke, index) => ({ stroke, ...getBeatPoint(geometry, index + 1) }))
     .filter(({ stroke }) => hasEmptyBeats || stroke !== null);
   return (
     <Svg width={size} height={size} aria-hidden style={styles.face}>
@@ -34,14 +34,7 @@ export const WheelFace = memo(function WheelFaceView({ cycle, size, hasEmptyBeat
         stroke={colors.raised}
         strokeWidth={geometry.ringWidth}
       />
-      {beats.map(({ stroke, beat }) => (
-        <StrokeGlyph
-          key={beat}
-          stroke={stroke}
-          size={stroke === 'gong' ? gongSize : markerSize}
-          {...getBeatPoint(geometry, beat)}
-        />
-      ))}
+      <StrokeGlyphs glyphs={glyphs} size={markerSize} gongSize={gongSize} />
     </Svg>
   );
 });

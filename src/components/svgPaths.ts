@@ -1,5 +1,5 @@
-import type { Stroke } from '../../modules/cycle/cycleShape';
-import { createRange } from '../../utils/arrays';
+import type { Stroke } from '../modules/cycle/cycleShape';
+import { createRange } from '../utils/arrays';
 
 function getEllipsePath(x: number, y: number, radiusX: number, radiusY: number): string {
   const arc = `a${radiusX} ${radiusY} 0 1 0`;
@@ -8,6 +8,10 @@ function getEllipsePath(x: number, y: number, radiusX: number, radiusY: number):
 
 export function getCirclePath(x: number, y: number, radius: number): string {
   return getEllipsePath(x, y, radius, radius);
+}
+
+export function getCrossPath(x: number, y: number, armLength: number): string {
+  return `M${x - armLength} ${y}h${2 * armLength}M${x} ${y - armLength}v${2 * armLength}`;
 }
 
 /** Returns the dots over or under a digit of `fontSize` that is centred on (`x`, `y`). */
@@ -24,7 +28,6 @@ export function getOctaveDotPath(octave: number, x: number, y: number, fontSize:
 export function getStrokeMarkPath(stroke: Stroke, x: number, y: number, fontSize: number): string {
   const arcRadius = fontSize * 0.36;
   const arcHeight = fontSize * 0.24;
-  const armLength = fontSize * 0.16;
   switch (stroke) {
     case 'gong':
       // Tall enough for an octave dot, and narrow enough to clear the next digit.
@@ -34,6 +37,6 @@ export function getStrokeMarkPath(stroke: Stroke, x: number, y: number, fontSize
     case 'kempul':
       return `M${x - arcRadius} ${y - arcHeight / 2}q${arcRadius} ${2 * arcHeight} ${2 * arcRadius} 0`;
     case 'kethuk':
-      return `M${x - armLength} ${y}h${2 * armLength}M${x} ${y - armLength}v${2 * armLength}`;
+      return getCrossPath(x, y, fontSize * 0.16);
   }
 }
