@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../context/LayoutProvider';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
@@ -17,17 +17,19 @@ import { StrokeLegend } from './StrokeLegend';
 
 const MIN_WHEEL_SIZE = 160;
 const MAX_WHEEL_SIZE = 460;
-/** The sheet's title, picker, legend, beat count and footer, above and below the wheel. */
+/** The sheet's title, picker, legend, beat count and footer, which share the height with the wheel. */
 const SURROUNDING_HEIGHT = 340;
 
 interface Props {
   cycle: Cycle;
   onChange: (cycle: Cycle) => void;
   position?: PlaybackPosition;
+  /** More controls, which follow the beat count. */
+  children?: ReactNode;
 }
 
 /** A large wheel with its beat count and legend, sized for a `Sheet`. */
-export function CycleEditor({ cycle, onChange, position }: Props): ReactElement {
+export function CycleEditor({ cycle, onChange, position, children }: Props): ReactElement {
   const { width, height, isShort } = useLayout();
   const freeHeight = Math.min(height * 0.5, isShort ? height : height - SURROUNDING_HEIGHT);
   const wheelSize = clamp(
@@ -59,6 +61,7 @@ export function CycleEditor({ cycle, onChange, position }: Props): ReactElement 
             onChange={beatCount => onChange(resizeCycle(cycle, beatCount))}
           />
         </View>
+        {children}
       </View>
     </View>
   );

@@ -73,10 +73,6 @@ export function CycleSheet({ transport, onClose }: Props): ReactElement {
           </TransportFooter>
         }
       >
-        <CyclePicker
-          shapeId={draftCycle ? null : shape.id}
-          onChange={next => runAfterConfirming(() => applyShape(next))}
-        />
         <CycleEditor
           cycle={draftCycle ?? shape}
           position={position}
@@ -85,7 +81,12 @@ export function CycleSheet({ transport, onClose }: Props): ReactElement {
               showMessage(TOO_LONG_MESSAGE);
             }
           }}
-        />
+        >
+          <CyclePicker
+            shapeId={draftCycle ? null : shape.id}
+            onChange={next => runAfterConfirming(() => applyShape(next))}
+          />
+        </CycleEditor>
       </Sheet>
       {pendingAction && (
         <ConfirmSheet
