@@ -35,6 +35,7 @@ export function Button({
     <Touchable
       label={label}
       disabled={disabled || isBusy}
+      aria-busy={isBusy}
       style={[styles.button, styles[size], { backgroundColor }, style]}
       {...props}
     >

@@ -23,12 +23,14 @@ export function Touchable({
   disabled,
   ...props
 }: TouchableProps): ReactElement {
+  // A busy control is disabled too, but its label says what is happening.
+  const isDimmed = disabled && !props['aria-busy'];
   return (
     <Pressable
       role="button"
       aria-label={description ? `${label}, ${description}` : label}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...props}
     />
   );
