@@ -1,6 +1,12 @@
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -39,6 +45,7 @@ function SheetFrame({ title, subtitle, onClose, footer, children }: Props): Reac
   const isCovered = useIsSheetCovered();
   useBackButton(onClose);
 
+  const scrollView = useRef<ScrollView>(null);
   const entry = useSharedValue(0);
   const dragDistance = useSharedValue(0);
   useEffect(() => entry.set(withTiming(1, TIMING)), [entry]);
@@ -111,7 +118,13 @@ function SheetFrame({ title, subtitle, onClose, footer, children }: Props): Reac
           </GestureDetector>
           {!isLarge && <View style={styles.handle} />}
           <LayoutProvider width={sheetWidth} height={height}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollView}
+              onLayout={() => scrollView.current?.flashScrollIndicators()}
+              persistentScrollbar
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
+import { FadingRow } from '../../../components/FadingRow';
 import { spacing } from '../../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../../context/store';
 import {
@@ -27,23 +28,25 @@ export function FamilyIllustration({ width }: { width: number }): ReactElement {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Instrument to show"
-        showsHorizontalScrollIndicator={false}
-        style={styles.picker}
-        contentContainerStyle={styles.chips}
-      >
-        {INSTRUMENT_IDS.map(instrument => (
-          <Chip
-            key={instrument}
-            label={INSTRUMENTS[instrument].name}
-            isSelected={instrument === selectedInstrument}
-            onPress={() => selectInstrument(instrument)}
-          />
-        ))}
-      </ScrollView>
+      <FadingRow style={styles.picker}>
+        {scrollProps => (
+          <ScrollView
+            {...scrollProps}
+            role="radiogroup"
+            aria-label="Instrument to show"
+            contentContainerStyle={styles.chips}
+          >
+            {INSTRUMENT_IDS.map(instrument => (
+              <Chip
+                key={instrument}
+                label={INSTRUMENTS[instrument].name}
+                isSelected={instrument === selectedInstrument}
+                onPress={() => selectInstrument(instrument)}
+              />
+            ))}
+          </ScrollView>
+        )}
+      </FadingRow>
       <InstrumentCard instrument={selectedInstrument} width={width}>
         <ListenRow exampleId={selectedInstrument} title={name} description={capitalizeText(role)} />
       </InstrumentCard>
