@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { chooseOption, pressButton } from '../fixtures';
+import { seedLibrary } from '../steps/library';
 import { openArticle, openTheory } from '../steps/theory';
 import type { Scene } from './scene';
 
@@ -20,6 +21,13 @@ function createArticleScene(
 
 export const theoryScenes: Scene[] = [
   { name: 'theory', setUp: openTheory },
+  {
+    name: 'theory-hidden',
+    async setUp(page) {
+      await seedLibrary(page, { settings: { sidebarOpen: false, hintDismissed: true } });
+      await page.getByRole('button', { name: 'Saron 1' }).waitFor();
+    },
+  },
   createArticleScene('gamelan', 'What is gamelan?'),
   createArticleScene('java-and-bali', 'Java and Bali'),
   createArticleScene('tunings', 'Pélog & Sléndro', page => pressButton(page, 'Pélog 6')),
