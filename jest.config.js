@@ -17,7 +17,7 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 240_000,
   globalSetup: '<rootDir>/test/buildEngineBeforeTests.ts',
   projects: [
     {

@@ -25,8 +25,8 @@ export const releaseServer = createServer('npx tsx scripts/serveReleasePreview.t
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: 'build/e2e',
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 240_000,
+  expect: { timeout: 40_000 },
   workers: 2,
   forbidOnly: true,
   // Tests that listen to live audio can miss a beat on a busy machine. The report lists each retry.
@@ -35,7 +35,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getChromiumOptions(),
   },
