@@ -35,7 +35,7 @@ test('Listen lights the notation, and ends by itself at the next gong', async ({
   await expect(cursor).toHaveCSS('opacity', '1');
   await pressButton(page, 'Finish at the next gong');
 
-  await expect(page.getByRole('button', { name: 'Listen' })).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByRole('button', { name: 'Listen' })).toBeVisible();
   await expect(cursor).toHaveCSS('opacity', '0');
 });
 

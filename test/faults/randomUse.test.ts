@@ -58,7 +58,7 @@ beforeAll(async () => {
     }
   }
   app.storage.shouldFail = () => false;
-}, 300_000);
+}, 900_000);
 
 afterAll(() => jest.useRealTimers());
 

@@ -21,7 +21,7 @@ beforeAll(async () => {
   const { readInstrumentFile } = await openNodeSampleBank();
   engine = await createNodeAudioEngine(readInstrumentFile, SAMPLE_RATE);
   await engine.loadSamples(INSTRUMENT_IDS);
-}, 60_000);
+});
 
 function renderBeats(beatCount: number, tempo: number) {
   return engine.renderFrames(Math.round((beatCount * 60 * SAMPLE_RATE) / tempo));
