@@ -70,6 +70,23 @@ test('a finger that slides onto the next key strikes it', async ({ page }) => {
   expect(findSaronDegrees(recording)).toEqual([2, 3]);
 });
 
+test('every instrument’s drawing defines the gradients that it uses', async ({ page }) => {
+  await openTab(page, 'Compose');
+  await pressButton(page, 'Add an instrument');
+  const drawings = page.getByRole('dialog').locator('svg:has(defs)');
+  await expect(drawings).toHaveCount(16);
+
+  const undefinedFills = await drawings
+    .locator('[fill^="url("]')
+    .evaluateAll(shapes =>
+      shapes
+        .map(shape => shape.getAttribute('fill').slice('url(#'.length, -1))
+        .filter(id => !document.getElementById(id)),
+    );
+
+  expect(undefinedFills).toEqual([]);
+});
+
 test('acceptance 3: taps on an empty beat give kethuk, kempul, kenong, then gong', async ({
   page,
 }) => {

@@ -6,17 +6,21 @@ import { GambangStand, GenderStand, SaronStand, type StandProps } from './BarSta
 import { DrumStand } from './DrumStand';
 import { GongStand, KettleStand } from './GongStands';
 import { LacquerFrame } from './LacquerFrame';
-import { createFillGetter, materialColors, Materials } from './Materials';
+import { createFillGetter, materialColors, Materials, type Material } from './Materials';
 
-const STAND_COMPONENTS: Record<Construction, ComponentType<StandProps>> = {
-  saron: SaronStand,
-  gender: GenderStand,
-  gambang: GambangStand,
-  bonang: KettleStand,
-  kenong: KettleStand,
-  gong: GongStand,
-  kendhang: DrumStand,
-};
+const STANDS: Record<Construction, { Drawing: ComponentType<StandProps>; materials: Material[] }> =
+  {
+    saron: { Drawing: SaronStand, materials: ['bronze', 'sheen'] },
+    gender: { Drawing: GenderStand, materials: ['bronze', 'sheen', 'bamboo'] },
+    gambang: { Drawing: GambangStand, materials: ['rosewood', 'sheen'] },
+    bonang: { Drawing: KettleStand, materials: ['kettle', 'polishedBoss'] },
+    kenong: { Drawing: KettleStand, materials: ['kettle', 'polishedBoss'] },
+    gong: {
+      Drawing: GongStand,
+      materials: ['forgedBronze', 'polishedBoss', 'gilt', 'bronze', 'boss'],
+    },
+    kendhang: { Drawing: DrumStand, materials: ['barrel', 'skin'] },
+  };
 
 interface Props {
   layout: KeyLayout;
@@ -28,7 +32,7 @@ export const InstrumentDrawing = memo(function InstrumentDrawingView({ layout, s
   const idPrefix = useId();
   const getFill = createFillGetter(idPrefix);
   const { width, height, construction, stands, keys } = layout;
-  const StandDrawing = STAND_COMPONENTS[construction];
+  const { Drawing, materials } = STANDS[construction];
   return (
     <Svg
       width={width * scale}
@@ -37,10 +41,10 @@ export const InstrumentDrawing = memo(function InstrumentDrawingView({ layout, s
       aria-hidden
       style={styles.drawing}
     >
-      <Materials idPrefix={idPrefix} />
+      <Materials idPrefix={idPrefix} materials={materials} />
       <LacquerFrame layout={layout} getFill={getFill} />
       {stands.map((stand, index) => (
-        <StandDrawing key={index} stand={stand} getFill={getFill} />
+        <Drawing key={index} stand={stand} getFill={getFill} />
       ))}
       {keys
         .filter(key => !key.sample)

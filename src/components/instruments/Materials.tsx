@@ -65,7 +65,7 @@ const RADIAL_GRADIENTS = {
   ],
 } as const satisfies Record<string, GradientStops>;
 
-type Material =
+export type Material =
   | keyof typeof HORIZONTAL_GRADIENTS
   | keyof typeof VERTICAL_GRADIENTS
   | keyof typeof RADIAL_GRADIENTS
@@ -78,31 +78,41 @@ export function createFillGetter(idPrefix: string): GetFill {
   return material => `url(#${idPrefix}${material})`;
 }
 
+interface Props {
+  idPrefix: string;
+  /** Besides the case's lacquer. A list of pictures would otherwise hold hundreds of unused ones. */
+  materials: readonly Material[];
+}
+
 /** The gradients of one drawing. All light comes from the top left. */
-export const Materials = memo(function Gradients({ idPrefix }: { idPrefix: string }) {
+export const Materials = memo(function Gradients({ idPrefix, materials }: Props) {
+  const getUsedEntries = (table: Record<string, GradientStops>): [string, GradientStops][] =>
+    Object.entries(table).filter(([name]) => ['lacquer', ...materials].includes(name));
   return (
     <Defs>
-      {Object.entries(HORIZONTAL_GRADIENTS).map(([name, stops]) => (
+      {getUsedEntries(HORIZONTAL_GRADIENTS).map(([name, stops]) => (
         <LinearGradient key={name} id={idPrefix + name} x1="0" y1="0" x2="1" y2="0">
           {renderGradientStops(stops)}
         </LinearGradient>
       ))}
-      {Object.entries(VERTICAL_GRADIENTS).map(([name, stops]) => (
+      {getUsedEntries(VERTICAL_GRADIENTS).map(([name, stops]) => (
         <LinearGradient key={name} id={idPrefix + name} x1="0" y1="0" x2="0" y2="1">
           {renderGradientStops(stops)}
         </LinearGradient>
       ))}
-      {Object.entries(RADIAL_GRADIENTS).map(([name, stops]) => (
+      {getUsedEntries(RADIAL_GRADIENTS).map(([name, stops]) => (
         <RadialGradient key={name} id={idPrefix + name} cx="36%" cy="30%" r="74%">
           {renderGradientStops(stops)}
         </RadialGradient>
       ))}
-      <LinearGradient id={`${idPrefix}sheen`} x1="0" y1="0" x2="0" y2="1">
-        <Stop offset={0} stopColor={materialColors.highlight} stopOpacity={0.3} />
-        <Stop offset={0.2} stopColor={materialColors.highlight} stopOpacity={0} />
-        <Stop offset={0.66} stopColor={materialColors.pin} stopOpacity={0} />
-        <Stop offset={1} stopColor={materialColors.pin} stopOpacity={0.42} />
-      </LinearGradient>
+      {materials.includes('sheen') && (
+        <LinearGradient id={`${idPrefix}sheen`} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset={0} stopColor={materialColors.highlight} stopOpacity={0.3} />
+          <Stop offset={0.2} stopColor={materialColors.highlight} stopOpacity={0} />
+          <Stop offset={0.66} stopColor={materialColors.pin} stopOpacity={0} />
+          <Stop offset={1} stopColor={materialColors.pin} stopOpacity={0.42} />
+        </LinearGradient>
+      )}
     </Defs>
   );
 });
