@@ -20,7 +20,7 @@ export function ConfirmSheet({ title, message, choices, onCancel }: Props): Reac
     <Sheet title={title} onClose={onCancel}>
       <Text color={colors.secondaryText}>{message}</Text>
       {choices.map(choice => (
-        <Button key={choice.label} {...choice} />
+        <Button key={choice.label} isSlow {...choice} />
       ))}
       <Button label="Cancel" onPress={onCancel} />
     </Sheet>

@@ -4,6 +4,7 @@ import { createFakeServices } from '../../../test/fakeServices';
 import { FakeStorage } from '../../../test/fakeStorage';
 import { renderInApp } from '../../../test/renderInApp';
 import { createStorageEntries } from '../../../test/storedLibrary';
+import { waitForPaint } from '../../utils/waitForPaint';
 import { ExportSheet } from './ExportSheet';
 
 const SKETCH = createPiece([createNotatedTrack()], { name: 'Sketch', tempo: 120 });
@@ -18,10 +19,12 @@ async function renderSheet(draft = SKETCH) {
 const getButton = name => screen.getByRole('button', { name: new RegExp(`^${name}`) });
 
 /** Unlike `fireEventAsync`, it does not wait for the export that the press starts. */
-const pressButton = name =>
-  act(async () => {
+async function pressButton(name) {
+  await act(async () => {
     fireEvent.press(getButton(name));
   });
+  await act(waitForPaint);
+}
 
 /** Makes the next bounce wait, and returns its options once it has started. */
 function holdBounce(services) {

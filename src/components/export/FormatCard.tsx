@@ -94,6 +94,7 @@ export function FormatCard(props: Props): ReactElement {
     <Touchable
       label={[title, description.size, description.contents].filter(Boolean).join(', ')}
       disabled={disabled}
+      isSlow
       onPress={onPress}
       style={[styles.card, state && (state.status === 'failed' ? styles.failed : styles.active)]}
     >

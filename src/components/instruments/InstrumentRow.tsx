@@ -7,7 +7,7 @@ import { colors, radii, spacing } from '../theme';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { InstrumentPicture } from './InstrumentPicture';
 
-interface Props extends Pick<TouchableProps, 'label' | 'onPress'> {
+interface Props extends Pick<TouchableProps, 'label' | 'isSlow' | 'onPress'> {
   instrument: InstrumentId;
   name: string;
   /** Makes the row a radio button. Omit it for a row that is an action. */

@@ -9,6 +9,7 @@ import { SHORT_SHAPE } from '../../../test/storedLibrary';
 import { createCycle } from '../../modules/cycle/cycleShape';
 import { parseLarasFile } from '../../modules/library/larasFile';
 import { settingsChanged } from '../../modules/settings/settingsSlice';
+import { waitForPaint } from '../../utils/waitForPaint';
 import { useLibraryActions, type LibraryActions } from './useLibraryActions';
 
 const SKETCH = createPiece([createNotatedTrack()], { name: 'Sketch' });
@@ -40,8 +41,9 @@ async function renderWithUnsavedWork() {
   };
 }
 
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
+async function pressButton(name: string) {
+  await fireEventAsync.press(screen.getByRole('button', { name }));
+  await act(waitForPaint);
 }
 
 async function submitName(name: string) {

@@ -16,6 +16,7 @@ export function PartList({ title, parts, onSelect }: Props): ReactElement {
       <SectionHeader title={title} />
       {parts.map(part => (
         <InstrumentRow
+          isSlow
           key={part.id}
           instrument={part.instrument}
           name={part.name}

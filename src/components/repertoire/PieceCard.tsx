@@ -20,6 +20,7 @@ export const PieceCard = memo(function Card({ piece, isTile, onPress }: Props) {
   const details = `${piece.form.name} · ${describePieceTuning(piece)}`;
   const touchableProps = {
     label: (isTile ? [piece.name, piece.tagline, details] : [piece.name, details]).join(', '),
+    isSlow: true,
     onPress: () => onPress(piece),
   };
 

@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch } from '../../context/store';
@@ -6,6 +6,7 @@ import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import type { Track } from '../../modules/composition/track';
 import { clearStep, moveCursor } from '../../modules/editor/stepThunks';
 import type { Tuning } from '../../modules/instruments/tuning';
+import { Deferred } from '../Deferred';
 import { StepGrid } from '../grid/StepGrid';
 import { colors, getInstrumentColor, radii } from '../theme';
 import { SelectionRing } from './SelectionRing';
@@ -38,8 +39,6 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
   const { track, name, beatCount, selectedStepIndex, renderHeader } = props;
   const dispatch = useAppDispatch();
   const pane = useLayout();
-  // A grid has up to 256 cells, so a card that scrolls into view mounts it interruptibly.
-  const hasGrid = useDeferredValue(true, false);
 
   const isSelected = selectedStepIndex !== null;
   const layout = useMemo(
@@ -67,7 +66,7 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
     >
       {renderHeader(track, name)}
       <View style={{ height: layout.height }}>
-        {hasGrid && (
+        <Deferred>
           <StepGrid
             track={track}
             trackName={name}
@@ -80,7 +79,7 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
             onStepPress={handleStepPress}
             onStepClear={handleStepClear}
           />
-        )}
+        </Deferred>
         <SelectionRing trackId={track.id} layout={layout} />
       </View>
     </View>

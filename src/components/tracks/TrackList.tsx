@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../context/LayoutProvider';
 import { useDeferredSelector } from '../../context/useDeferredSelector';
@@ -11,6 +11,7 @@ import {
   selectTracks,
 } from '../../modules/editor/editorSelectors';
 import { selectTuning } from '../../modules/settings/settingsSlice';
+import { Deferred } from '../Deferred';
 import { getCellOrigin } from '../grid/gridLayout';
 import { spacing } from '../theme';
 import { TrackCard, type RenderTrackHeader } from './TrackCard';
@@ -36,8 +37,6 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
   const { beats } = useDeferredSelector(selectCycleShape);
   const gonganIndex = useDeferredSelector(selectGonganIndex);
   const tuning = useDeferredSelector(selectTuning);
-  // The screen around the list shows first.
-  const isReady = useDeferredValue(true, false);
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const audibleTracks = getAudibleTracks(tracks);
@@ -59,40 +58,39 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
   };
   const scrollProps = useScrollToReveal<Track>(getSelectionSpan());
 
-  if (!isReady) {
-    return <View style={styles.placeholder} />;
-  }
   return (
-    <FlatList
-      {...scrollProps}
-      data={tracks}
-      initialNumToRender={3}
-      maxToRenderPerBatch={3}
-      windowSize={WINDOW_SIZE}
-      getItemLayout={(_, index) => ({
-        index,
-        offset: getCardTop(index),
-        length: getCardHeight(grids[index]),
-      })}
-      ListHeaderComponent={
-        <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
-      }
-      renderItem={({ item: track }) => (
-        <TrackCard
-          track={track}
-          name={getTrackName(tracks, track)}
-          beatCount={beats}
-          gonganIndex={gonganIndex}
-          tuning={tuning}
-          isAudible={audibleTracks.includes(track)}
-          selectedStepIndex={track === selection?.track ? selection.stepIndex : null}
-          position={position}
-          renderHeader={renderTrackHeader}
-        />
-      )}
-      ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={footer}
-    />
+    <Deferred fallback={<View style={styles.placeholder} />}>
+      <FlatList
+        {...scrollProps}
+        data={tracks}
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
+        windowSize={WINDOW_SIZE}
+        getItemLayout={(_, index) => ({
+          index,
+          offset: getCardTop(index),
+          length: getCardHeight(grids[index]),
+        })}
+        ListHeaderComponent={
+          <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
+        }
+        renderItem={({ item: track }) => (
+          <TrackCard
+            track={track}
+            name={getTrackName(tracks, track)}
+            beatCount={beats}
+            gonganIndex={gonganIndex}
+            tuning={tuning}
+            isAudible={audibleTracks.includes(track)}
+            selectedStepIndex={track === selection?.track ? selection.stepIndex : null}
+            position={position}
+            renderHeader={renderTrackHeader}
+          />
+        )}
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={footer}
+      />
+    </Deferred>
   );
 }
 

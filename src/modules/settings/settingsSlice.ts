@@ -35,6 +35,10 @@ export const settingsSlice = createSlice({
 
 export const { settingsChanged } = settingsSlice.actions;
 
+export function selectIsSidebarOpen(state: WithSettings): boolean {
+  return state.settings.sidebarOpen;
+}
+
 export function selectTuning(state: WithSettings): Tuning {
   return state.settings.tuning;
 }

@@ -56,9 +56,16 @@ export const CompositionSummary = memo(function Summary({
         </View>
       </Touchable>
       {hasShortLabels ? (
-        <IconButton isFilled icon={Save} label="Save" onPress={() => saveOpenComposition()} />
+        <IconButton
+          isSlow
+          isFilled
+          icon={Save}
+          label="Save"
+          onPress={() => saveOpenComposition()}
+        />
       ) : (
         <Button
+          isSlow
           size="small"
           label="Save"
           onPress={() => saveOpenComposition()}

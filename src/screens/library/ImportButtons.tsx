@@ -54,6 +54,7 @@ export function ImportButtons(): ReactElement {
         size="small"
         icon={ClipboardPaste}
         label="Paste notation"
+        isSlow
         onPress={() => navigation.navigate('Library', { screen: 'PasteNotation' })}
         style={buttonStyle}
       />

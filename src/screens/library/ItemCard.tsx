@@ -1,12 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import type { Cycle } from '../../modules/cycle/cycleShape';
-import { waitForPaint } from '../../utils/waitForPaint';
 import { PreviewButton } from './PreviewButton';
 import { useLibraryGrid } from './useLibraryGrid';
 
@@ -39,25 +38,8 @@ export function ItemCard<Item extends { id: string; name: string }>({
   actions,
 }: Props<Item>): ReactElement {
   const { hasTiles } = useLibraryGrid();
-  const [isOpening, setIsOpening] = useState(false);
-
-  /** Highlights the card first, since reading the item and showing its screen take longer. */
-  const openItem = async (): Promise<void> => {
-    setIsOpening(true);
-    await waitForPaint();
-    await actions.open(item);
-    setIsOpening(false);
-  };
-
   return (
-    <View
-      style={[
-        styles.card,
-        hasTiles ? styles.tile : styles.row,
-        !!status && styles.marked,
-        isOpening && styles.opening,
-      ]}
-    >
+    <View style={[styles.card, hasTiles ? styles.tile : styles.row, !!status && styles.marked]}>
       <PreviewButton
         itemId={item.id}
         name={item.name}
@@ -68,8 +50,8 @@ export function ItemCard<Item extends { id: string; name: string }>({
       />
       <Touchable
         label={[`Open ${item.name}`, description, status].filter(Boolean).join(', ')}
-        onPress={openItem}
-        aria-busy={isOpening}
+        isSlow
+        onPress={() => actions.open(item)}
         onLongPress={() => actions.showMenu(item)}
         style={[styles.texts, hasTiles ? styles.tileTexts : styles.rowTexts]}
       >
@@ -113,7 +95,6 @@ const styles = StyleSheet.create({
   },
   tile: { paddingTop: spacing.xl - spacing.xs },
   marked: { borderColor: colors.trim },
-  opening: { backgroundColor: colors.raised },
   texts: { gap: 2, alignSelf: 'stretch' },
   rowTexts: {
     flex: 1,

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LayoutProvider, useLayout } from '../../context/LayoutProvider';
-import { useAppSelector } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
+import { selectIsSidebarOpen } from '../../modules/settings/settingsSlice';
 import { getSidebarWidth, Sidebar } from './Sidebar';
 import { Tabs } from './Tabs';
 
@@ -12,7 +13,8 @@ const SIDEBAR_MIN_WINDOW_WIDTH = 720;
 export function AppFrame(): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height, isShort } = useLayout();
-  const isSidebarOpen = useAppSelector(state => state.settings.sidebarOpen);
+  // The sidebar starts to move at once, and every tab is laid out again while it does.
+  const isSidebarOpen = useDeferredSelector(selectIsSidebarOpen);
   const hasSidebar = !isShort && width >= SIDEBAR_MIN_WINDOW_WIDTH;
   const sidebarWidth = hasSidebar ? getSidebarWidth(width, isSidebarOpen) : 0;
 
@@ -23,7 +25,7 @@ export function AppFrame(): ReactElement {
           <Tabs hasTheoryTab={!hasSidebar} />
         </LayoutProvider>
       </View>
-      {hasSidebar && <Sidebar isOpen={isSidebarOpen} />}
+      {hasSidebar && <Sidebar />}
     </View>
   );
 }

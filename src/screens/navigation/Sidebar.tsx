@@ -8,8 +8,8 @@ import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { LayoutProvider, useLayout } from '../../context/LayoutProvider';
-import { useAppDispatch } from '../../context/store';
-import { settingsChanged } from '../../modules/settings/settingsSlice';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import { selectIsSidebarOpen, settingsChanged } from '../../modules/settings/settingsSlice';
 import { clamp } from '../../utils/math';
 import { TheorySidebar } from '../theory/TheorySidebar';
 
@@ -20,8 +20,9 @@ export function getSidebarWidth(windowWidth: number, isOpen: boolean): number {
 }
 
 /** Theory beside the tabs on a tablet. Collapsed, it is a rail with one button. */
-export function Sidebar({ isOpen }: { isOpen: boolean }): ReactElement {
+export function Sidebar(): ReactElement {
   const dispatch = useAppDispatch();
+  const isOpen = useAppSelector(selectIsSidebarOpen);
   const insets = useSafeAreaInsets();
   const layout = useLayout();
   const width = getSidebarWidth(layout.width, isOpen);

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement } from 'react';
+import { Deferred } from '../../components/Deferred';
+import { Screen } from '../../components/Screen';
 import { ScreenErrorBoundary } from '../../components/ScreenErrorBoundary';
 import type { LibraryRoutes, TabRoutes } from '../../context/routes';
 import { ComposeScreen } from '../compose/ComposeScreen';
@@ -10,7 +12,6 @@ import { PasteNotationScreen } from '../paste/PasteNotationScreen';
 import { PieceScreen } from '../piece/PieceScreen';
 import { PlayScreen } from '../play/PlayScreen';
 import { TheoryScreen } from '../theory/TheoryScreen';
-import { DeferredScreen } from './DeferredScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -26,6 +27,7 @@ function renderScreen({ children }: { children: ReactElement }): ReactElement {
   return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
 
+/** Answers the first tap on a tab with its header. */
 function renderTab({
   route,
   children,
@@ -33,7 +35,7 @@ function renderTab({
   route: { name: string };
   children: ReactElement;
 }): ReactElement {
-  return <DeferredScreen title={route.name}>{renderScreen({ children })}</DeferredScreen>;
+  return <Deferred fallback={<Screen title={route.name} />}>{renderScreen({ children })}</Deferred>;
 }
 
 function LibraryStack(): ReactElement {

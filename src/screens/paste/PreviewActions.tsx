@@ -35,7 +35,13 @@ export function PreviewActions({ record, sourceId, onOpen }: Props): ReactElemen
   return (
     <View style={styles.bar}>
       <PlayButton status={status} subject="this reading" size={50} onPress={togglePlayback} />
-      <Button variant="primary" label="Open in Compose" onPress={onOpen} style={styles.open} />
+      <Button
+        isSlow
+        variant="primary"
+        label="Open in Compose"
+        onPress={onOpen}
+        style={styles.open}
+      />
     </View>
   );
 }

@@ -30,7 +30,13 @@ export function PieceActions({ piece, onLoad, onPractise }: Props): ReactElement
 
   return (
     <View style={styles.row}>
-      <Button size="small" label="Load into sequencer" onPress={loadPiece} style={styles.button} />
+      <Button
+        isSlow
+        size="small"
+        label="Load into sequencer"
+        onPress={loadPiece}
+        style={styles.button}
+      />
       <Button size="small" label="Practise" onPress={onPractise} style={styles.button} />
     </View>
   );

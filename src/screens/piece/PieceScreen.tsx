@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { BackButton } from '../../components/BackButton';
+import { Deferred } from '../../components/Deferred';
 import { PracticeSheet } from '../../components/practice/PracticeSheet';
 import { Screen } from '../../components/Screen';
 import type { LibraryRoutes } from '../../context/routes';
@@ -24,11 +25,13 @@ export function PieceScreen({ route, navigation }: Props): ReactElement {
     <Screen
       title={<BackButton destination="Library" onPress={() => navigation.popTo('LibraryHome')} />}
     >
-      <PiecePage
-        key={piece.id}
-        piece={piece}
-        onPractise={() => setPracticeComposition(arrangePiece(piece, selectTuning(getState())))}
-      />
+      <Deferred>
+        <PiecePage
+          key={piece.id}
+          piece={piece}
+          onPractise={() => setPracticeComposition(arrangePiece(piece, selectTuning(getState())))}
+        />
+      </Deferred>
       {practiceComposition && (
         <PracticeSheet
           composition={practiceComposition}

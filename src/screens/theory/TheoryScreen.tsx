@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BackButton } from '../../components/BackButton';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { TabBackHandler } from '../../components/TabBackHandler';
 import { useAppSelector } from '../../context/store';
@@ -15,12 +16,16 @@ export function TheoryScreen(): ReactElement {
 
   return articleId === null ? (
     <Screen title="Theory">
-      <ArticleList />
+      <Deferred key="list">
+        <ArticleList />
+      </Deferred>
     </Screen>
   ) : (
     <Screen title={<BackButton destination="Theory" onPress={openList} />}>
       <TabBackHandler onBack={openList} />
-      <ArticleView key={articleId} articleId={articleId} />
+      <Deferred key={articleId}>
+        <ArticleView articleId={articleId} />
+      </Deferred>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '../../components/BackButton';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
@@ -39,7 +40,9 @@ export function TheorySidebar({ onCollapse }: { onCollapse: () => void }): React
           onPress={collapseSidebar}
         />
       </View>
-      {articleId === null ? <ArticleList /> : <ArticleView key={articleId} articleId={articleId} />}
+      <Deferred key={articleId}>
+        {articleId === null ? <ArticleList /> : <ArticleView articleId={articleId} />}
+      </Deferred>
     </>
   );
 }
