@@ -3,7 +3,7 @@ import path from 'node:path';
 import { INSTRUMENT_IDS, INSTRUMENTS } from '../../src/modules/instruments/instruments';
 import { getCentsBetween } from '../../src/modules/instruments/pitch';
 import { measurePitch } from '../../test/audio/measurePitch';
-import { isSampleBankCurrent } from './ensureSampleBank';
+import { describeWithBank } from '../../test/describeWithBank';
 import {
   BANK_SAMPLE_RATE,
   convertToFloat,
@@ -15,9 +15,6 @@ import { getTargetLoudness, PEAK_CEILING_DBFS } from './levels';
 import { convertGainToDb, measureLoudness, measurePeak } from './loudness';
 import { BANK_DIRECTORY } from './paths';
 import { RECORDINGS } from './recordings';
-
-// `npm run build:bank` enables these tests.
-const describeWithBank = isSampleBankCurrent() ? describe : describe.skip;
 
 describeWithBank('the bank built from the recordings', () => {
   let files;

@@ -1,10 +1,9 @@
+import { GATRA_BEAT_COUNT } from '../../modules/arrangement/gatra';
 import type { Subdivision } from '../../modules/composition/track';
 import { clamp } from '../../utils/math';
 import { MIN_TOUCH_SIZE, radii } from '../theme';
 
 const MAX_ROW_BEAT_COUNT = 16;
-/** A gatra, the group of four beats that notation sets apart. */
-const GROUP_BEAT_COUNT = 4;
 const GROUP_GAP = 4;
 const COMPACT_CELL_HEIGHT = 26;
 const MIN_EDITING_COLUMN_COUNT = 8;
@@ -51,7 +50,7 @@ export function getGridLayout(
   const alignedCount = Math.min(beatCount, MAX_ROW_BEAT_COUNT) * subdivision;
   const columnCount =
     size === 'editing' ? Math.min(alignedCount, getEditingColumnCount(width)) : alignedCount;
-  const groupColumnCount = GROUP_BEAT_COUNT * (columnCount === alignedCount ? subdivision : 1);
+  const groupColumnCount = GATRA_BEAT_COUNT * (columnCount === alignedCount ? subdivision : 1);
   const groupGapCount = Math.ceil(columnCount / groupColumnCount) - 1;
   const columnWidth = (width - groupGapCount * GROUP_GAP) / columnCount;
   const rowHeight = cellHeight + (size === 'compact' ? 3 : 5);

@@ -23,6 +23,10 @@ export function selectTracks(state: WithEditor): readonly Track[] {
   return selectComposition(state).tracks;
 }
 
+export function selectHasTracks(state: WithEditor): boolean {
+  return selectTracks(state).length > 0;
+}
+
 export function selectTrack(state: WithEditor, trackId: string): Track | undefined {
   return selectTracks(state).find(track => track.id === trackId);
 }

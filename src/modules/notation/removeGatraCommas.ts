@@ -1,7 +1,7 @@
+import { GATRA_BEAT_COUNT } from '../arrangement/gatra';
 import { joinMelodyNotes, type NotesLine } from './classifyLines';
 import { FIELD_NAMES } from './notationHeader';
 
-const GATRA_NOTE_COUNT = 4;
 /** The degrees that a balungan commonly plays in the low octave. */
 const LOW_DEGREES = '567';
 
@@ -10,7 +10,7 @@ function isDividedByCommas({ notes }: NotesLine): boolean {
   const groups = notes.replace(/,\s*$/, '').split(',');
   return (
     groups.length > 1 &&
-    groups.every(group => group.match(/[\d.!i-]/g)?.length === GATRA_NOTE_COUNT) &&
+    groups.every(group => group.match(/[\d.!i-]/g)?.length === GATRA_BEAT_COUNT) &&
     !/,[)\]]/.test(notes)
   );
 }

@@ -1,8 +1,8 @@
 import { createNodeAudioEngine, type NodeAudioEngine } from '../../../dev/audio/nodeAudioEngine';
 import { openNodeSampleBank } from '../../../dev/bank/nodeSampleBank';
-import { isSampleBankCurrent } from '../../../scripts/bank/ensureSampleBank';
 import { convertGainToDb } from '../../../scripts/bank/loudness';
 import { measureRms } from '../../../test/audio/measureLevel';
+import { describeWithBank } from '../../../test/describeWithBank';
 import { createExportJob, DEFAULT_EXPORT_OPTIONS } from '../export/exportJob';
 import { exportMidi } from '../export/midi/exportMidi';
 import { INSTRUMENT_IDS, INSTRUMENTS } from '../instruments/instruments';
@@ -68,9 +68,6 @@ test('finishing sounds the gong stroke and nothing after it', () => {
   const difference = frames.map((value, index) => value - expectedFrames[index]);
   expect(measureRms(difference)).toBeLessThan(measureRms(expectedFrames) / 1000);
 });
-
-// `npm run build:bank` enables these tests.
-const describeWithBank = isSampleBankCurrent() ? describe : describe.skip;
 
 describeWithBank('the mix, through the recordings', () => {
   function measureLevelDb(schedule: Schedule, tracks: ScheduleTrack[]) {

@@ -8,7 +8,7 @@ import { useTransport } from '../../context/useTransport';
 import {
   EDITOR_SOURCE_ID,
   selectEditorSchedule,
-  selectTracks,
+  selectHasTracks,
 } from '../../modules/editor/editorSelectors';
 import type { ComposeSheet } from './composeSheet';
 import { ComposeSheets } from './ComposeSheets';
@@ -25,7 +25,7 @@ const HEADER_TOOLBAR_MIN_WIDTH = 720;
 export function ComposeScreen(): ReactElement {
   const { width, height, isShort } = useLayout();
   const [sheet, setSheet] = useState<ComposeSheet | null>(null);
-  const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
+  const hasTracks = useAppSelector(selectHasTracks);
   const openCount = useAppSelector(state => state.editor.openCount);
   const transport = useTransport(EDITOR_SOURCE_ID, selectEditorSchedule);
   const position = usePlaybackPosition(EDITOR_SOURCE_ID, { isVisible: useIsFocused() });

@@ -10,7 +10,7 @@ import { MiniWheel } from '../../components/wheel/MiniWheel';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppSelector } from '../../context/store';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
-import { selectSoundingCycle, selectTracks } from '../../modules/editor/editorSelectors';
+import { selectSoundingCycle, selectHasTracks } from '../../modules/editor/editorSelectors';
 import type { OpenSheet } from './composeSheet';
 import { CompositionSummary } from './CompositionSummary';
 import { GonganBar } from './GonganBar';
@@ -27,7 +27,7 @@ interface Props {
 export function CompositionHeader({ position, onOpenSheet }: Props): ReactElement {
   const pane = useLayout();
   const soundingCycle = useAppSelector(selectSoundingCycle);
-  const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
+  const hasTracks = useAppSelector(selectHasTracks);
 
   const isTablet = isTabletLayout(pane);
   const gonganBar = hasTracks && <GonganBar position={position} onOpenSheet={onOpenSheet} />;

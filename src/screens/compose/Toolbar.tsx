@@ -17,7 +17,7 @@ import {
   selectComposition,
 } from '../../modules/composition/compositionSlice';
 import { setTempo, toggleBaseMuted } from '../../modules/editor/compositionThunks';
-import { selectTracks } from '../../modules/editor/editorSelectors';
+import { selectHasTracks } from '../../modules/editor/editorSelectors';
 import { gonganUnpinned } from '../../modules/editor/editorSlice';
 import { randomizeTracks } from '../../modules/editor/trackThunks';
 import { ToolButton } from './ToolButton';
@@ -72,7 +72,7 @@ function RedoButton(): ReactElement {
 const EditTools = memo(function Tools() {
   const dispatch = useAppDispatch();
   const isBaseMuted = useAppSelector(state => selectComposition(state).baseMuted);
-  const hasTracks = useAppSelector(state => selectTracks(state).length > 0);
+  const hasTracks = useAppSelector(selectHasTracks);
   const hasShortLabels = useNeedsShortLabels();
   return (
     <View style={styles.tools}>

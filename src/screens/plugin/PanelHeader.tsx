@@ -10,7 +10,7 @@ import { useLayout } from '../../context/LayoutProvider';
 import { usePanelDispatch, usePanelSelector } from '../../context/PanelContext';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { editRedone, editUndone } from '../../modules/composition/compositionSlice';
-import { selectTracks } from '../../modules/editor/editorSelectors';
+import { selectHasTracks } from '../../modules/editor/editorSelectors';
 import { randomizeTracks } from '../../modules/editor/trackThunks';
 import { CompositionButton } from './CompositionButton';
 import { PreviewButton } from './PreviewButton';
@@ -28,7 +28,7 @@ interface Props {
 export function PanelHeader({ isCompact, position, onChooseComposition }: Props): ReactElement {
   const dispatch = usePanelDispatch();
   const { width } = useLayout();
-  const hasTracks = usePanelSelector(state => selectTracks(state).length > 0);
+  const hasTracks = usePanelSelector(selectHasTracks);
   const undoLabel = usePanelSelector(state => state.composition.undoEntries.at(-1)?.label);
   const redoLabel = usePanelSelector(state => state.composition.redoEntries.at(-1)?.label);
 

@@ -13,7 +13,7 @@ import { usePanelSelector, usePanelServices } from '../../context/PanelContext';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { selectComposition } from '../../modules/composition/compositionSlice';
 import type { Track } from '../../modules/composition/track';
-import { selectTracks } from '../../modules/editor/editorSelectors';
+import { selectHasTracks } from '../../modules/editor/editorSelectors';
 import { selectPluginStatus } from '../../modules/plugin/pluginSlice';
 import { PanelTrackHeader } from './PanelTrackHeader';
 import { SyncRow } from './SyncRow';
@@ -63,7 +63,7 @@ function TracksHeader({ hasSyncRow, position }: Props): ReactElement {
 /** The mixer and the step grids: the same cards as in Compose. */
 export function PanelTracks(props: Props): ReactElement {
   const isHeaderFixed = useLayout().height >= FIXED_HEADER_MIN_HEIGHT;
-  const hasTracks = usePanelSelector(state => selectTracks(state).length > 0);
+  const hasTracks = usePanelSelector(selectHasTracks);
   const openCount = usePanelSelector(state => state.editor.openCount);
   const header = <TracksHeader {...props} />;
 
