@@ -30,12 +30,11 @@ export async function createWorkletAudioEngine(
     node.port.postMessage(command, transfer);
   }
 
-  function addInstrument(instrument: InstrumentId, fileBytes: Uint8Array): Promise<void> {
+  function addInstrument(instrument: InstrumentId, bytes: Uint8Array): Promise<void> {
     return new Promise((resolve, reject) => {
       const { port1, port2: replyPort } = new MessageChannel();
       port1.onmessage = ({ data: error }) => (error ? reject(error) : resolve());
-      // A transferred copy spares the audio thread from deserializing megabytes.
-      const bytes = fileBytes.slice();
+      // A transfer spares both threads from copying megabytes.
       sendCommand({ type: 'addInstrument', instrument, bytes, replyPort }, [
         bytes.buffer,
         replyPort,

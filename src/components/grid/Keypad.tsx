@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../context/LayoutProvider';
 import type { Step, Track } from '../../modules/composition/track';
@@ -54,8 +54,16 @@ export function Keypad(props: Props): ReactElement {
       {isSingleRow ? '\n' : ' · '}beat&nbsp;{describeBeat(stepIndex / track.subdivision, cycle)}
     </Text>
   );
-  const octaveControl = isMelodic(track.instrument) && (
-    <SegmentedControl label="Octave" options={OCTAVE_OPTIONS} value={octave} onChange={setOctave} />
+  const octaveControl = useMemo(
+    () => (
+      <SegmentedControl
+        label="Octave"
+        options={OCTAVE_OPTIONS}
+        value={octave}
+        onChange={setOctave}
+      />
+    ),
+    [octave],
   );
   const keys = (
     <KeypadKeys
@@ -72,7 +80,7 @@ export function Keypad(props: Props): ReactElement {
       <View style={[styles.row, isSingleRow && styles.singleRow]}>
         {caption}
         {isSingleRow && keys}
-        {octaveControl}
+        {isMelodic(track.instrument) && octaveControl}
         <Button variant="plain" size="small" label="Done" onPress={onDone} style={styles.done} />
       </View>
       {!isSingleRow && keys}

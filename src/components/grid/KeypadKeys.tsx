@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getSilentDegrees } from '../../modules/composition/silentNotes';
 import type { Step } from '../../modules/composition/track';
 import { getPlayableNotes, isMelodic, type TrackVoice } from '../../modules/composition/trackRange';
@@ -20,10 +20,11 @@ interface Props {
   currentStep: Step;
   /** Wraps eight keys into two rows, where one row would make them too narrow. */
   hasTwoRows?: boolean;
+  /** Memoize it, so that entering a note renders only the keys that change. */
   onEnter: (step: Step) => void;
 }
 
-function describeKey({ instrument }: TrackVoice, note: Note): string {
+function describeKey(instrument: InstrumentId, note: Note): string {
   if (isMelodic(instrument)) {
     return describeNote(note);
   }
@@ -34,8 +35,8 @@ function describeKey({ instrument }: TrackVoice, note: Note): string {
   return `${symbol}, ${name}`;
 }
 
-const KeyFace = memo(function Face(props: Note & { instrument: InstrumentId; color: string }) {
-  const { instrument, color, ...note } = props;
+function KeyFace(props: { instrument: InstrumentId; note: Note; color: string }): ReactElement {
+  const { instrument, note, color } = props;
   if (isMelodic(instrument)) {
     return <NoteLabel note={note} fontSize={18} color={color} />;
   }
@@ -57,11 +58,43 @@ const KeyFace = memo(function Face(props: Note & { instrument: InstrumentId; col
       </Text>
     </>
   );
+}
+
+interface KeyProps extends Pick<Props, 'hasTwoRows' | 'onEnter'>, Note {
+  instrument: InstrumentId;
+  isCurrent: boolean;
+  isSilent: boolean;
+}
+
+function getKeyStyle(hasTwoRows = false): StyleProp<ViewStyle> {
+  return [styles.key, hasTwoRows ? styles.wrappedKey : styles.singleRowKey];
+}
+
+const NoteKey = memo(function Key(props: KeyProps) {
+  const { instrument, degree, octave, isCurrent, isSilent, hasTwoRows, onEnter } = props;
+  const note = { degree, octave };
+  return (
+    <Touchable
+      label={`Enter ${describeKey(instrument, note)}`}
+      disabled={isSilent}
+      onPress={() => onEnter(note)}
+      style={[
+        getKeyStyle(hasTwoRows),
+        isCurrent && { backgroundColor: getInstrumentColor(instrument) },
+      ]}
+    >
+      <KeyFace
+        note={note}
+        instrument={instrument}
+        color={isCurrent ? colors.textOnAccent : colors.text}
+      />
+    </Touchable>
+  );
 });
 
 /** The keypad's row of keys: the instrument's notes, then a rest. */
 export function KeypadKeys(props: Props): ReactElement {
-  const { voice, tuning, octave, currentStep, hasTwoRows = false, onEnter } = props;
+  const { voice, tuning, octave, currentStep, hasTwoRows, onEnter } = props;
   const { instrument } = voice;
   const { hasSinglePitch } = INSTRUMENTS[instrument];
   const silentDegrees = getSilentDegrees(voice, tuning);
@@ -74,26 +107,20 @@ export function KeypadKeys(props: Props): ReactElement {
     (hasSinglePitch || currentStep.degree === note.degree) &&
     (!isMelodic(instrument) || currentStep.octave === note.octave);
 
-  const keyStyle = [styles.key, hasTwoRows ? styles.wrappedKey : styles.singleRowKey];
-
   return (
     <View style={[styles.keys, hasTwoRows && styles.twoRows]}>
       {notes.map(note => (
-        <Touchable
+        <NoteKey
           key={note.degree}
-          label={`Enter ${describeKey(voice, note)}`}
-          disabled={silentDegrees.includes(note.degree)}
-          onPress={() => onEnter(note)}
-          style={[keyStyle, isCurrent(note) && { backgroundColor: getInstrumentColor(instrument) }]}
-        >
-          <KeyFace
-            {...note}
-            instrument={instrument}
-            color={isCurrent(note) ? colors.textOnAccent : colors.text}
-          />
-        </Touchable>
+          {...note}
+          instrument={instrument}
+          isCurrent={isCurrent(note)}
+          isSilent={silentDegrees.includes(note.degree)}
+          hasTwoRows={hasTwoRows}
+          onEnter={onEnter}
+        />
       ))}
-      <Touchable label="Enter rest" onPress={() => onEnter(null)} style={keyStyle}>
+      <Touchable label="Enter rest" onPress={() => onEnter(null)} style={getKeyStyle(hasTwoRows)}>
         <View style={styles.rest} />
       </Touchable>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useAppDispatch } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import { selectSilentNoteCount } from '../../modules/editor/editorSelectors';
 import { replaceAllSilentNotes } from '../../modules/editor/trackThunks';
 import { TUNING_NAMES } from '../../modules/instruments/tuning';
@@ -10,8 +11,8 @@ import { Notice } from '../Notice';
 /** Counts the open composition's notes that the tuning lacks, and offers to replace them. */
 export function SilentNoteNotice(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const noteCount = useAppSelector(selectSilentNoteCount);
-  const tuning = useAppSelector(selectTuning);
+  const noteCount = useDeferredSelector(selectSilentNoteCount);
+  const tuning = useDeferredSelector(selectTuning);
   return noteCount === 0 ? null : (
     <Notice
       text={`${formatCount(noteCount, 'note')} unused in ${TUNING_NAMES[tuning]}`}

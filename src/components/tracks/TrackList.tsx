@@ -13,7 +13,7 @@ import {
 import { selectTuning } from '../../modules/settings/settingsSlice';
 import { Deferred } from '../Deferred';
 import { getCellOrigin } from '../grid/gridLayout';
-import { spacing } from '../theme';
+import { colors, spacing } from '../theme';
 import { TrackCard, type RenderTrackHeader } from './TrackCard';
 import { CARD_HEADER_HEIGHT, getCardHeight, getTrackGridLayout } from './trackLayout';
 import { useScrollToReveal, type Span } from './useScrollToReveal';
@@ -87,6 +87,7 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
             renderHeader={renderTrackHeader}
           />
         )}
+        contentContainerStyle={styles.content}
         ListFooterComponentStyle={styles.footer}
         ListFooterComponent={footer}
       />
@@ -96,5 +97,7 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
 
 const styles = StyleSheet.create({
   placeholder: { flex: 1 },
+  // Opaque content composites as one layer.
+  content: { backgroundColor: colors.background },
   footer: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });

@@ -4,8 +4,19 @@ import type { Composition } from '../composition/composition';
 import { editComposition, selectComposition } from '../composition/compositionSlice';
 import { selectCycleShape } from '../composition/selectCycleShape';
 import { areCyclesEqual, type Cycle, type CycleShape } from '../cycle/cycleShape';
+import type { AudioEngine } from '../playback/audioEngine';
+import { loadInstruments, type WithPlayback } from '../playback/playbackSlice';
+import { getScheduleInstruments } from '../playback/schedule';
 import { settingsChanged } from '../settings/settingsSlice';
+import { selectEditorSchedule } from './editorSelectors';
 import { draftCycleChanged, gonganChosen, type WithEditor } from './editorSlice';
+
+/** Compiles the open composition and loads its instruments, so that Play sounds at once. */
+export function preparePlayback(): Thunk<WithEditor & WithPlayback, { audioEngine: AudioEngine }> {
+  return (dispatch, getState) => {
+    void dispatch(loadInstruments(getScheduleInstruments(selectEditorSchedule(getState()))));
+  };
+}
 
 /** Sets the tempo, which also becomes the tempo of the next new composition. */
 export function setTempo(tempo: number, gestureId?: string): Thunk<WithEditor> {

@@ -5,7 +5,14 @@ import { selectTuning, type WithSettings } from '../settings/settingsSlice';
 import { DEMO_CELL } from './demo';
 import { getFigures } from './figures';
 import { compileInterlock, createInterlock } from './interlock';
-import { getTechnique, type KotekanStyle, type Part, type Pattern, type Voice } from './pattern';
+import {
+  getTechnique,
+  type Cell,
+  type KotekanStyle,
+  type Part,
+  type Pattern,
+  type Voice,
+} from './pattern';
 
 export const CELL_STEP_COUNTS = [4, 8] as const;
 type CellStepCount = (typeof CELL_STEP_COUNTS)[number];
@@ -86,18 +93,18 @@ export const {
   partMuteToggled,
 } = kotekanSlice.actions;
 
+export const selectLabCell = createSelector(
+  [(state: WithKotekan) => state.kotekan.steps, (state: WithKotekan) => state.kotekan.stepCount],
+  (steps, stepCount): Cell => steps.slice(0, stepCount),
+);
+
 export const selectLabPattern = createSelector(
   [
-    (state: WithKotekan) => state.kotekan.steps,
-    (state: WithKotekan) => state.kotekan.stepCount,
+    selectLabCell,
     (state: WithKotekan) => getTechnique(state.kotekan.style, state.kotekan.isJavaneseImbal),
     (state: WithKotekan) => state.kotekan.voice,
   ],
-  (steps, stepCount, technique, voice): Pattern => ({
-    cell: steps.slice(0, stepCount),
-    technique,
-    voice,
-  }),
+  (cell, technique, voice): Pattern => ({ cell, technique, voice }),
 );
 
 export const selectLabInterlock = createSelector([selectLabPattern, selectTuning], createInterlock);

@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../context/LayoutProvider';
-import { useAppSelector } from '../../context/store';
+import { useAppDispatch, useAppSelector } from '../../context/store';
 import { usePlaybackPosition } from '../../context/usePlaybackPosition';
 import { useTransport } from '../../context/useTransport';
+import { preparePlayback } from '../../modules/editor/compositionThunks';
 import {
   EDITOR_SOURCE_ID,
   selectEditorSchedule,
@@ -23,6 +24,7 @@ const FIXED_HEADER_MIN_HEIGHT = 700;
 const HEADER_TOOLBAR_MIN_WIDTH = 720;
 
 export function ComposeScreen(): ReactElement {
+  const dispatch = useAppDispatch();
   const { width, height, isShort } = useLayout();
   const [sheet, setSheet] = useState<ComposeSheet | null>(null);
   const hasTracks = useAppSelector(selectHasTracks);
@@ -32,6 +34,7 @@ export function ComposeScreen(): ReactElement {
 
   // Opening another composition stops the previous one.
   useEffect(() => transport.stop, [transport.stop, openCount]);
+  useEffect(() => dispatch(preparePlayback()), [dispatch, openCount]);
 
   const isHeaderFixed = height >= FIXED_HEADER_MIN_HEIGHT || !hasTracks;
   const isToolbarInHeader = isShort && width >= HEADER_TOOLBAR_MIN_WIDTH;

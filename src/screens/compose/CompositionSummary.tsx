@@ -22,39 +22,46 @@ const DETAIL_PROPS = {
   maxFontSizeMultiplier: CONTROL_FONT_SCALE,
 } as const;
 
-/** The composition's name and form, with Save, Export and the menu. */
-export const CompositionSummary = memo(function Summary({
-  onOpenSheet,
-}: {
+interface Props {
   onOpenSheet: OpenSheet;
-}): ReactElement {
-  const { saveOpenComposition } = useLibraryActions();
+}
+
+function CompositionTitle({ onOpenSheet }: Props): ReactElement {
   const name = useAppSelector(state => selectComposition(state).name);
   const shape = useAppSelector(selectCycleShape);
   const isEdited = useAppSelector(selectIsEdited);
+  const cycleText = useNeedsShortLabels() ? shape.name : `${shape.name} · ${shape.beats} beats`;
+
+  return (
+    <Touchable
+      label={`${name}, ${cycleText}${isEdited ? ' · Edited' : ''}`}
+      accessibilityHint="Changes the cycle"
+      onPress={() => onOpenSheet({ kind: 'cycle' })}
+      style={styles.texts}
+    >
+      <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+        {name}
+      </Text>
+      <View style={styles.details}>
+        <Text {...DETAIL_PROPS} style={styles.cycle}>
+          {cycleText}
+        </Text>
+        <Text {...DETAIL_PROPS} style={styles.edited}>
+          {isEdited && '\u00A0· Edited'}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** The composition's name and form, with Save, Export and the menu. */
+export const CompositionSummary = memo(function Summary({ onOpenSheet }: Props): ReactElement {
+  const { saveOpenComposition } = useLibraryActions();
   const hasShortLabels = useNeedsShortLabels();
-  const cycleText = hasShortLabels ? shape.name : `${shape.name} · ${shape.beats} beats`;
 
   return (
     <View style={styles.summary}>
-      <Touchable
-        label={`${name}, ${cycleText}${isEdited ? ' · Edited' : ''}`}
-        accessibilityHint="Changes the cycle"
-        onPress={() => onOpenSheet({ kind: 'cycle' })}
-        style={styles.texts}
-      >
-        <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
-          {name}
-        </Text>
-        <View style={styles.details}>
-          <Text {...DETAIL_PROPS} style={styles.cycle}>
-            {cycleText}
-          </Text>
-          <Text {...DETAIL_PROPS} style={styles.edited}>
-            {isEdited && '\u00A0· Edited'}
-          </Text>
-        </View>
-      </Touchable>
+      <CompositionTitle onOpenSheet={onOpenSheet} />
       {hasShortLabels ? (
         <IconButton
           isSlow

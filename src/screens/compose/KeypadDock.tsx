@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { Keypad } from '../../components/grid/Keypad';
 import { useStepPlayer } from '../../components/grid/useStepPlayer';
 import { useBackButton } from '../../components/useBackButton';
-import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useAppSelector, useAppStore } from '../../context/store';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
-import { getTrackName } from '../../modules/composition/track';
+import { getTrackName, type Step } from '../../modules/composition/track';
 import { selectSelection, selectTracks } from '../../modules/editor/editorSelectors';
 import { selectionCleared } from '../../modules/editor/editorSlice';
 import { enterStep } from '../../modules/editor/stepThunks';
@@ -14,7 +14,7 @@ import { selectTuning } from '../../modules/settings/settingsSlice';
 
 /** Shows the keypad while a step is selected. */
 export function KeypadDock(): ReactElement | null {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const selection = useAppSelector(selectSelection);
   const tracks = useAppSelector(selectTracks);
   const cycle = useAppSelector(selectCycleShape);
@@ -32,6 +32,17 @@ export function KeypadDock(): ReactElement | null {
     }
   }, [dispatch, instrument]);
 
+  const playAndEnterStep = useCallback(
+    (step: Step) => {
+      const track = selectSelection(getState())?.track;
+      if (track) {
+        playStep(track, step, selectTuning(getState()));
+        dispatch(enterStep(step));
+      }
+    },
+    [dispatch, getState, playStep],
+  );
+
   const closeKeypad = (): void => {
     dispatch(selectionCleared());
   };
@@ -48,10 +59,7 @@ export function KeypadDock(): ReactElement | null {
       stepIndex={selection.stepIndex}
       cycle={cycle}
       tuning={tuning}
-      onEnter={step => {
-        playStep(selection.track, step, tuning);
-        dispatch(enterStep(step));
-      }}
+      onEnter={playAndEnterStep}
       onDone={closeKeypad}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSoundingIndex } from '../../components/kotekan/useSoundingIndex';
@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabBackHandler } from '../../components/TabBackHandler';
 import { spacing } from '../../components/theme';
-import { useAppDispatch, useAppSelector, useAppStore } from '../../context/store';
+import { useAppSelector, useAppStore } from '../../context/store';
 import { useDeferredSelector } from '../../context/useDeferredSelector';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { useSamplePlayer } from '../../context/useSamplePlayer';
@@ -21,9 +21,11 @@ import {
   cellStepEntered,
   cellStepSelected,
   keypadClosed,
+  selectLabCell,
   selectLabInterlock,
   selectLabPattern,
 } from '../../modules/kotekan/kotekanSlice';
+import { selectTuning } from '../../modules/settings/settingsSlice';
 import { CellKeypad } from './CellKeypad';
 import { CellStep } from './CellStep';
 
@@ -36,10 +38,10 @@ interface Props {
 }
 
 export function CellEditor({ position, isSpacious }: Props): ReactElement {
-  const dispatch = useAppDispatch();
-  const store = useAppStore();
+  const { dispatch, getState } = useAppStore();
   const playSample = useSamplePlayer();
-  const pattern = useAppSelector(selectLabPattern);
+  const cell = useAppSelector(selectLabCell);
+  const pattern = useDeferredSelector(selectLabPattern);
   const { tracks, beatCount, tuning } = useDeferredSelector(selectLabInterlock);
   const stepCount = useAppSelector(state => state.kotekan.stepCount);
   const selectedStepIndex = useAppSelector(state => state.kotekan.selectedStepIndex);
@@ -51,20 +53,32 @@ export function CellEditor({ position, isSpacious }: Props): ReactElement {
     dispatch(keypadClosed());
   };
 
-  const playStep = (stepIndex: number): void => {
-    const sample = findCellSample(selectLabPattern(store.getState()), stepIndex, tuning);
-    if (sample) {
-      playSample(sample);
-    }
-  };
+  // It reads the store, because the deferred `pattern` and `tuning` can be out of date.
+  const playStep = useCallback(
+    (stepIndex: number) => {
+      const sample = findCellSample(
+        selectLabPattern(getState()),
+        stepIndex,
+        selectTuning(getState()),
+      );
+      if (sample) {
+        playSample(sample);
+      }
+    },
+    [getState, playSample],
+  );
   const selectStep = (stepIndex: number): void => {
     dispatch(cellStepSelected(stepIndex));
     playStep(stepIndex);
   };
-  const enterStep = (step: Step): void => {
-    dispatch(cellStepEntered(step && step.degree));
-    playStep(selectedStepIndex);
-  };
+  const enterStep = useCallback(
+    (step: Step) => {
+      const stepIndex = getState().kotekan.selectedStepIndex;
+      dispatch(cellStepEntered(step && step.degree));
+      playStep(stepIndex);
+    },
+    [dispatch, getState, playStep],
+  );
 
   return (
     <View style={styles.editor}>
@@ -78,7 +92,7 @@ export function CellEditor({ position, isSpacious }: Props): ReactElement {
         />
       </SectionHeader>
       <View role="radiogroup" aria-label="Cell" style={styles.steps}>
-        {pattern.cell.map((degree, index) => (
+        {cell.map((degree, index) => (
           <CellStep
             key={index}
             index={index}

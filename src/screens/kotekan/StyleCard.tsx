@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FigureDrawing } from '../../components/kotekan/FigureDrawing';
@@ -6,17 +6,24 @@ import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { getDemoFigure } from '../../modules/kotekan/demo';
-import { TECHNIQUE_EXPLANATIONS, type Technique } from '../../modules/kotekan/pattern';
+import {
+  STYLE_NAMES,
+  TECHNIQUE_EXPLANATIONS,
+  type KotekanStyle,
+  type Technique,
+} from '../../modules/kotekan/pattern';
 
 interface Props {
-  name: string;
+  kotekanStyle: KotekanStyle;
   technique: Technique;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (style: KotekanStyle) => void;
 }
 
 /** A style with a picture of its figure, for screens with room to show all four. */
-export function StyleCard({ name, technique, isSelected, onPress }: Props): ReactElement {
+export const StyleCard = memo(function Card(props: Props): ReactElement {
+  const { kotekanStyle, technique, isSelected, onSelect } = props;
+  const name = STYLE_NAMES[kotekanStyle];
   const figure = useMemo(() => getDemoFigure(technique), [technique]);
   return (
     <Touchable
@@ -24,7 +31,7 @@ export function StyleCard({ name, technique, isSelected, onPress }: Props): Reac
       label={name}
       description={TECHNIQUE_EXPLANATIONS[technique]}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(kotekanStyle)}
       style={[styles.card, isSelected && styles.selected]}
     >
       <View style={styles.texts}>
@@ -38,7 +45,7 @@ export function StyleCard({ name, technique, isSelected, onPress }: Props): Reac
       <FigureDrawing figure={figure} width={116} height={56} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

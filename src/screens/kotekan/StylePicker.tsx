@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -22,9 +22,10 @@ export function StylePicker({ hasCards }: { hasCards: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const selectedStyle = useAppSelector(state => state.kotekan.style);
   const isJavaneseImbal = useAppSelector(state => state.kotekan.isJavaneseImbal);
-  const selectStyle = (style: KotekanStyle): void => {
-    dispatch(labOptionsChanged({ style }));
-  };
+  const selectStyle = useCallback(
+    (style: KotekanStyle) => dispatch(labOptionsChanged({ style })),
+    [dispatch],
+  );
 
   return (
     <>
@@ -33,10 +34,10 @@ export function StylePicker({ hasCards }: { hasCards: boolean }): ReactElement {
           {KOTEKAN_STYLES.map(style => (
             <StyleCard
               key={style}
-              name={STYLE_NAMES[style]}
+              kotekanStyle={style}
               technique={getTechnique(style, isJavaneseImbal)}
               isSelected={style === selectedStyle}
-              onPress={() => selectStyle(style)}
+              onSelect={selectStyle}
             />
           ))}
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '../../components/Chip';
@@ -12,6 +12,17 @@ import {
 } from '../../modules/instruments/instruments';
 import { instrumentSelected, selectInstrument } from '../../modules/play/playSlice';
 import { MoreInstrumentsSheet } from './MoreInstrumentsSheet';
+
+const InstrumentChip = memo(function Item(props: { id: InstrumentId; isSelected: boolean }) {
+  const dispatch = useAppDispatch();
+  return (
+    <Chip
+      label={INSTRUMENTS[props.id].name}
+      isSelected={props.isSelected}
+      onPress={() => dispatch(instrumentSelected(props.id))}
+    />
+  );
+});
 
 /** The nine main instruments as chips, followed by one from "More" while it is selected. */
 export function InstrumentPicker(): ReactElement {
@@ -46,11 +57,7 @@ export function InstrumentPicker(): ReactElement {
             <View role="radiogroup" aria-label="Instrument" style={styles.chips}>
               {instrumentIds.map(id => (
                 <View key={id} style={styles.chip} onLayout={event => recordChipCenter(id, event)}>
-                  <Chip
-                    label={INSTRUMENTS[id].name}
-                    isSelected={id === selectedId}
-                    onPress={() => dispatch(instrumentSelected(id))}
-                  />
+                  <InstrumentChip id={id} isSelected={id === selectedId} />
                 </View>
               ))}
             </View>
