@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { colors, CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props {
+interface Props extends Pick<TouchableProps, 'isSlow' | 'onPress'> {
   /** The name of the screen that it returns to. */
   destination: string;
-  onPress: () => void;
 }
 
-export function BackButton({ destination, onPress }: Props): ReactElement {
+export function BackButton({ destination, ...props }: Props): ReactElement {
   return (
-    <Touchable label={`Back to ${destination}`} onPress={onPress} style={styles.button}>
+    <Touchable label={`Back to ${destination}`} style={styles.button} {...props}>
       <ChevronLeft size={22} color={colors.text} />
       <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
         {destination}

@@ -9,9 +9,16 @@ export function useDeferredSelector<Value>(selector: (state: AppState) => Value)
   const store = useAppStore();
   const [value, setValue] = useState(() => selector(store.getState()));
   useEffect(() => {
-    const updateValue = (): void => startTransition(() => setValue(selector(store.getState())));
-    updateValue();
-    return store.subscribe(updateValue);
+    let latestValue = selector(store.getState());
+    const renderLatestValue = (): void => startTransition(() => setValue(latestValue));
+    renderLatestValue();
+    return store.subscribe(() => {
+      const previousValue = latestValue;
+      latestValue = selector(store.getState());
+      if (latestValue !== previousValue) {
+        renderLatestValue();
+      }
+    });
   }, [store, selector]);
   return value;
 }

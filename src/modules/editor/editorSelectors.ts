@@ -54,9 +54,7 @@ export function selectIsFollowingPlayback(state: WithEditor): boolean {
   return !isGonganPinned && !isLoopingGongan && !draftCycle && !selectSelection(state);
 }
 
-export function selectSilentNoteCount(state: WithEditor): number {
-  return countSilentNotes(selectTracks(state), selectTuning(state));
-}
+export const selectSilentNoteCount = createSelector([selectTracks, selectTuning], countSilentNotes);
 
 /** Returns the cycle that sounds: the draft while reshaping, otherwise the composition's. */
 export function selectSoundingCycle(state: WithEditor): Cycle {

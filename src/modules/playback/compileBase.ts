@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { fillRests, getBeatSteps, isNibani } from '../composition/balungan';
 import { DEFAULT_VOLUME, type Track } from '../composition/track';
 import {
@@ -59,35 +60,45 @@ export interface BaseOptions {
   readonly isMuted?: boolean;
 }
 
+// Most edits leave these arguments alone, and unchanged events need no encoding.
+const getStrokeEvents = lruMemoize(
+  (cycle: Cycle, tuning: Tuning, gonganCount: number, balungan?: Track): ScheduleEvent[][] => {
+    const degrees = getMelodyDegrees(cycle, balungan);
+    // A composition names no pathet, but a sléndro melody that ends on 5 is in sanga.
+    const isSanga = tuning === 'slendro' && degrees.at(-1) === 5;
+
+    return STROKES.map(stroke => {
+      const markers = cycle.markers.filter(
+        marker => marker.stroke === stroke || (stroke === 'kenong' && marker.stroke === 'gong'),
+      );
+      const events: ScheduleEvent[] = [];
+      for (let gonganIndex = 0; gonganIndex < gonganCount; gonganIndex++) {
+        for (const marker of markers) {
+          const beat = gonganIndex * cycle.beats + marker.beat - 1;
+          const sample = getStrokeSample(stroke, tuning, degrees[beat] ?? FALLBACK_DEGREE, isSanga);
+          events.push({ beat, sampleId: sample.id, gain: 1, damping: 'sample' });
+        }
+      }
+      return events;
+    });
+  },
+);
+
 /** Returns one track per stroke. A gong marker sounds both the gong and the kenong. */
 export function compileBase(
   cycle: Cycle,
   tuning: Tuning,
   { gonganCount = 1, balungan, isMuted = false }: BaseOptions = {},
 ): ScheduleTrack[] {
-  const degrees = getMelodyDegrees(cycle, balungan);
-  // A composition names no pathet, but a sléndro melody that ends on 5 is in sanga.
-  const isSanga = tuning === 'slendro' && degrees.at(-1) === 5;
-
-  return STROKES.map(stroke => {
-    const markers = cycle.markers.filter(
-      marker => marker.stroke === stroke || (stroke === 'kenong' && marker.stroke === 'gong'),
-    );
-    const events: ScheduleEvent[] = [];
-    for (let gonganIndex = 0; gonganIndex < gonganCount; gonganIndex++) {
-      for (const marker of markers) {
-        const beat = gonganIndex * cycle.beats + marker.beat - 1;
-        const sample = getStrokeSample(stroke, tuning, degrees[beat] ?? FALLBACK_DEGREE, isSanga);
-        events.push({ beat, sampleId: sample.id, gain: 1, damping: 'sample' });
-      }
-    }
+  const strokeEvents = getStrokeEvents(cycle, tuning, gonganCount, balungan);
+  return STROKES.map((stroke, index) => {
     const instrument = STROKE_INSTRUMENTS[stroke];
     return {
       id: getBaseTrackId(stroke),
       instrument,
       gain: isMuted ? 0 : getVolumeGain(DEFAULT_VOLUME),
       pan: INSTRUMENTS[instrument].pan,
-      events,
+      events: strokeEvents[index],
     };
   });
 }

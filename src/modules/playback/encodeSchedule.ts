@@ -9,6 +9,7 @@
  *   event   f64 beat, f32 gain, u16 index into the track's sample ids, u8 damping
  */
 
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { concatenateBytes } from '../../utils/concatenateBytes';
 import type { Damping, Schedule, ScheduleEvent, ScheduleTrack } from './schedule';
 
@@ -21,13 +22,16 @@ const textEncoder = new TextEncoder();
 const encodedEventsCache = new WeakMap<readonly ScheduleEvent[], Uint8Array>();
 
 function encodeUint32(value: number): Uint8Array {
-  return new Uint8Array(Uint32Array.of(value).buffer);
+  return Uint8Array.of(value, value >> 8, value >> 16, value >> 24);
 }
 
 export function encodeString(text: string): Uint8Array {
   const bytes = textEncoder.encode(text);
   return concatenateBytes([encodeUint32(bytes.length), bytes]);
 }
+
+/** Its cache never shrinks, so use it only for the catalog's sample and instrument ids. */
+const encodeCatalogId = weakMapMemoize(encodeString);
 
 function encodeEvents(events: readonly ScheduleEvent[]): Uint8Array {
   const indicesBySampleId = new Map<string, number>();
@@ -46,7 +50,7 @@ function encodeEvents(events: readonly ScheduleEvent[]): Uint8Array {
   });
   return concatenateBytes([
     encodeUint32(indicesBySampleId.size),
-    ...[...indicesBySampleId.keys()].map(encodeString),
+    ...[...indicesBySampleId.keys()].map(sampleId => encodeCatalogId(sampleId)),
     encodeUint32(events.length),
     new Uint8Array(view.buffer),
   ]);
@@ -57,7 +61,7 @@ function encodeTrack(track: ScheduleTrack): Uint8Array[] {
   encodedEventsCache.set(track.events, encodedEvents);
   return [
     encodeString(track.id),
-    encodeString(track.instrument),
+    encodeCatalogId(track.instrument),
     new Uint8Array(Float32Array.of(track.gain, track.pan).buffer),
     encodedEvents,
   ];

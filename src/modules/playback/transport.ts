@@ -53,9 +53,12 @@ export class Transport<State extends WithPlayback> {
     this.stop();
     const source: Source<State> = { id: sourceId, selectSchedule, schedule: null };
     this.source = source;
-    this.store.dispatch(transportChanged({ sourceId, status: 'loading' }));
 
-    const instruments = getScheduleInstruments(selectSchedule(this.store.getState()));
+    const state = this.store.getState();
+    const instruments = getScheduleInstruments(selectSchedule(state));
+    if (instruments.some(id => selectLoadStatus(state, id) !== 'loaded')) {
+      this.store.dispatch(transportChanged({ sourceId, status: 'loading' }));
+    }
     const isLoaded = await this.store.dispatch(loadInstruments(instruments));
     if (this.source !== source) {
       return true;

@@ -51,7 +51,9 @@ export function PasteNotationScreen(): ReactElement {
   const asideList = !isEmpty && reading.asides.length > 0 && <AsideList asides={reading.asides} />;
   return (
     <Screen
-      title={<BackButton destination="Library" onPress={() => navigation.popTo('LibraryHome')} />}
+      title={
+        <BackButton isSlow destination="Library" onPress={() => navigation.popTo('LibraryHome')} />
+      }
     >
       <ScrollView
         automaticallyAdjustKeyboardInsets

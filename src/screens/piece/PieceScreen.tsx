@@ -23,7 +23,9 @@ export function PieceScreen({ route, navigation }: Props): ReactElement {
   }
   return (
     <Screen
-      title={<BackButton destination="Library" onPress={() => navigation.popTo('LibraryHome')} />}
+      title={
+        <BackButton isSlow destination="Library" onPress={() => navigation.popTo('LibraryHome')} />
+      }
     >
       <Deferred>
         <PiecePage
