@@ -1,4 +1,5 @@
 import type { Stroke } from '../modules/cycle/cycleShape';
+import type { Rect } from '../modules/play/rect';
 import { createRange } from '../utils/arrays';
 
 function getEllipsePath(x: number, y: number, radiusX: number, radiusY: number): string {
@@ -8,6 +9,15 @@ function getEllipsePath(x: number, y: number, radiusX: number, radiusY: number):
 
 export function getCirclePath(x: number, y: number, radius: number): string {
   return getEllipsePath(x, y, radius, radius);
+}
+
+export function getRoundedRectPath({ x, y, width, height }: Rect, radius: number): string {
+  const arc = `a${radius} ${radius} 0 0 1`;
+  const [innerWidth, innerHeight] = [width - 2 * radius, height - 2 * radius];
+  return (
+    `M${x + radius} ${y}h${innerWidth}${arc} ${radius} ${radius}v${innerHeight}${arc} ${-radius} ${radius}` +
+    `h${-innerWidth}${arc} ${-radius} ${-radius}v${-innerHeight}${arc} ${radius} ${-radius}Z`
+  );
 }
 
 export function getCrossPath(x: number, y: number, armLength: number): string {

@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 import type { Stand } from '../../modules/play/keys';
 import { getCenter, insetRect, type Rect as Bounds } from '../../modules/play/rect';
+import { getCirclePath, getRoundedRectPath } from '../svgPaths';
 import { materialColors, type GetFill } from './Materials';
-
-export interface StandProps {
-  stand: Stand;
-  getFill: GetFill;
-}
+import { getSoundingBodies, type StandProps } from './stand';
 
 /** How far from each end a bar is held, as a fraction of its length. */
 const NODE_INSET = 0.13;
-
-function getSoundingBodies(stand: Stand): Bounds[] {
-  return stand.keys.filter(key => key.sample).map(key => key.body);
-}
 
 /** Returns the y of the two points where a bar is held. */
 function getNodes(body: Bounds): number[] {
@@ -48,88 +41,83 @@ function Trough({ stand }: { stand: Stand }): ReactElement {
   );
 }
 
-function Bar(props: {
-  body: Bounds;
-  fill: string;
+interface BarsProps {
+  bodies: readonly Bounds[];
+  material: 'bronze' | 'rosewood';
   radius: number;
   getFill: GetFill;
-}): ReactElement {
-  const { body, fill, radius, getFill } = props;
+}
+
+function Bars({ bodies, material, radius, getFill }: BarsProps): ReactElement {
+  const traceShadow = (body: Bounds): string =>
+    getRoundedRectPath(
+      { ...body, x: body.x + body.width * 0.04, y: body.y + Math.min(5, body.height * 0.035) },
+      radius,
+    );
   return (
-    <G>
-      <Rect
-        {...body}
-        x={body.x + body.width * 0.04}
-        y={body.y + Math.min(5, body.height * 0.035)}
-        rx={radius}
-        fill={materialColors.shadow}
-        fillOpacity={0.45}
-      />
-      <Rect {...body} rx={radius} fill={fill} />
-      <Rect {...body} rx={radius} fill={getFill('sheen')} />
-    </G>
+    <>
+      <Path d={bodies.map(traceShadow).join('')} fill={materialColors.shadow} fillOpacity={0.45} />
+      {[material, 'sheen' as const].flatMap(layer =>
+        bodies.map(body => (
+          <Rect key={layer + body.x} {...body} rx={radius} fill={getFill(layer)} />
+        )),
+      )}
+    </>
   );
 }
 
-function Pin({ body, y }: { body: Bounds; y: number }): ReactElement {
-  const { cx } = getCenter(body);
+function tracePin(body: Bounds, y: number): string {
+  return getCirclePath(getCenter(body).cx, y, getPinRadius(body));
+}
+
+function tracePinHighlight(body: Bounds, y: number): string {
   const radius = getPinRadius(body);
-  return (
-    <G>
-      <Circle
-        cx={cx}
-        cy={y + radius * 0.3}
-        r={radius * 1.15}
-        fill={materialColors.highlight}
-        fillOpacity={0.45}
-      />
-      <Circle cx={cx} cy={y} r={radius} fill={materialColors.pin} />
-    </G>
-  );
+  return getCirclePath(getCenter(body).cx, y + radius * 0.3, radius * 1.15);
 }
 
 /** Thick bronze bars, pinned over a trough. */
 export function SaronStand({ stand, getFill }: StandProps): ReactElement {
+  const bodies = getSoundingBodies(stand);
+  const traceAtNodes = (trace: typeof tracePin): string =>
+    bodies.flatMap(body => getNodes(body).map(y => trace(body, y))).join('');
   return (
     <G>
       <Trough stand={stand} />
-      {getSoundingBodies(stand).map(body => (
-        <G key={body.x}>
-          <Bar body={body} fill={getFill('bronze')} radius={body.width * 0.17} getFill={getFill} />
-          {getNodes(body).map(y => (
-            <Pin key={y} body={body} y={y} />
-          ))}
-        </G>
-      ))}
+      <Bars bodies={bodies} material="bronze" radius={bodies[0].width * 0.17} getFill={getFill} />
+      <Path
+        d={traceAtNodes(tracePinHighlight)}
+        fill={materialColors.highlight}
+        fillOpacity={0.45}
+      />
+      <Path d={traceAtNodes(tracePin)} fill={materialColors.pin} />
     </G>
   );
+}
+
+function traceRibs(body: Bounds): string {
+  const { x, y, width, height } = insetRect(body, body.width * 0.2, 1);
+  return `M${x} ${y}v${height}m${width} 0v${-height}`;
 }
 
 /** Thin ribbed bars, hung on two cords over bamboo tubes. */
 export function GenderStand({ stand, getFill }: StandProps): ReactElement {
   const { y, height } = stand.bounds;
+  const bodies = getSoundingBodies(stand);
   return (
     <G>
       <Rect {...insetRect(stand.bounds, -2)} rx={8} fill={materialColors.cavity} />
-      {getSoundingBodies(stand).map(body => {
-        const ribs = insetRect(body, body.width * 0.2, 1);
-        const tube = {
-          ...insetRect(body, body.width * 0.06),
-          y: y + height / 2,
-          height: height / 2,
-        };
-        return (
-          <G key={body.x}>
-            <Rect {...tube} rx={3} fill={getFill('bamboo')} />
-            <Bar body={body} fill={getFill('bronze')} radius={2.5} getFill={getFill} />
-            <Path
-              d={`M${ribs.x} ${ribs.y}v${ribs.height}m${ribs.width} 0v${-ribs.height}`}
-              stroke={materialColors.pin}
-              strokeOpacity={0.32}
-            />
-          </G>
-        );
-      })}
+      {bodies.map(body => (
+        <Rect
+          key={body.x}
+          {...insetRect(body, body.width * 0.06)}
+          y={y + height / 2}
+          height={height / 2}
+          rx={3}
+          fill={getFill('bamboo')}
+        />
+      ))}
+      <Bars bodies={bodies} material="bronze" radius={2.5} getFill={getFill} />
+      <Path d={bodies.map(traceRibs).join('')} stroke={materialColors.pin} strokeOpacity={0.32} />
       <Path
         d={traceNodes(stand, 0) + traceNodes(stand, 1)}
         stroke={materialColors.pin}
@@ -152,26 +140,21 @@ function traceGrain({ x, y, width, height }: Bounds, barIndex: number): string {
 
 /** Wooden bars over a trough, each pinned at its far end. */
 export function GambangStand({ stand, getFill }: StandProps): ReactElement {
+  const bodies = getSoundingBodies(stand);
   return (
     <G>
       <Trough stand={stand} />
-      {getSoundingBodies(stand).map((body, index) => (
-        <G key={body.x}>
-          <Bar body={body} fill={getFill('rosewood')} radius={3.5} getFill={getFill} />
-          <Path
-            d={traceGrain(body, index)}
-            fill="none"
-            stroke={materialColors.cavity}
-            strokeOpacity={0.22}
-          />
-          <Circle
-            cx={getCenter(body).cx}
-            cy={getNodes(body)[0]}
-            r={getPinRadius(body)}
-            fill={materialColors.cavity}
-          />
-        </G>
-      ))}
+      <Bars bodies={bodies} material="rosewood" radius={3.5} getFill={getFill} />
+      <Path
+        d={bodies.map(traceGrain).join('')}
+        fill="none"
+        stroke={materialColors.cavity}
+        strokeOpacity={0.22}
+      />
+      <Path
+        d={bodies.map(body => tracePin(body, getNodes(body)[0])).join('')}
+        fill={materialColors.cavity}
+      />
     </G>
   );
 }

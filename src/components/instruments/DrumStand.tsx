@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { getCenter, type Rect as Bounds } from '../../modules/play/rect';
 import { createRange } from '../../utils/arrays';
-import type { StandProps } from './BarStands';
 import { materialColors } from './Materials';
+import type { StandProps } from './stand';
 
 const LACE_COUNT = 6;
 /** How much narrower a barrel is at each end, as a fraction of its height. */

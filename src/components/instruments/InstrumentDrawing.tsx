@@ -2,11 +2,12 @@ import { memo, useId, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { Construction, KeyLayout } from '../../modules/play/keyLayout';
-import { GambangStand, GenderStand, SaronStand, type StandProps } from './BarStands';
+import { GambangStand, GenderStand, SaronStand } from './BarStands';
 import { DrumStand } from './DrumStand';
 import { GongStand, KettleStand } from './GongStands';
 import { LacquerFrame } from './LacquerFrame';
 import { createFillGetter, materialColors, Materials, type Material } from './Materials';
+import type { StandProps } from './stand';
 
 const STANDS: Record<Construction, { Drawing: ComponentType<StandProps>; materials: Material[] }> =
   {
