@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './Text';
 import { colors, CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const INSET = 4;
 
@@ -11,14 +11,13 @@ const TONES = {
   neutral: { backgroundColor: colors.selected, color: colors.text },
 };
 
-interface Props<Value> {
+interface Props<Value> extends Pick<TouchableProps, 'disabled' | 'isSlow'> {
   label: string;
   options: readonly { readonly value: Value; readonly label: string }[];
   value: Value | null;
   /** Also called when the selected option is pressed again. */
   onChange: (value: Value) => void;
   tone?: keyof typeof TONES;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,8 +27,8 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   tone = 'neutral',
-  disabled,
   style,
+  ...segmentProps
 }: Props<Value>): ReactElement {
   const { backgroundColor, color } = TONES[tone];
   return (
@@ -42,7 +41,7 @@ export function SegmentedControl<Value>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
-            disabled={disabled}
+            {...segmentProps}
             hitSlop={{ top: INSET, bottom: INSET }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor }]}

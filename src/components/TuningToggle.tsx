@@ -14,6 +14,7 @@ export const TuningToggle = memo(function Toggle() {
     <SegmentedControl
       label="Tuning"
       tone="accent"
+      isSlow
       options={TUNING_OPTIONS}
       value={activeTuning}
       onChange={tuning => dispatch(settingsChanged({ tuning }))}

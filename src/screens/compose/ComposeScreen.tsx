@@ -1,5 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
@@ -11,7 +18,7 @@ import {
   selectEditorSchedule,
   selectHasTracks,
 } from '../../modules/editor/editorSelectors';
-import type { ComposeSheet } from './composeSheet';
+import type { ComposeSheet, OpenSheet } from './composeSheet';
 import { ComposeSheets } from './ComposeSheets';
 import { ComposeTrackList } from './ComposeTrackList';
 import { CompositionHeader } from './CompositionHeader';
@@ -27,6 +34,7 @@ export function ComposeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { width, height, isShort } = useLayout();
   const [sheet, setSheet] = useState<ComposeSheet | null>(null);
+  const openSheet = useCallback<OpenSheet>(next => startTransition(() => setSheet(next)), []);
   const hasTracks = useAppSelector(selectHasTracks);
   const openCount = useAppSelector(state => state.editor.openCount);
   const transport = useTransport(EDITOR_SOURCE_ID, selectEditorSchedule);
@@ -39,8 +47,8 @@ export function ComposeScreen(): ReactElement {
   const isHeaderFixed = height >= FIXED_HEADER_MIN_HEIGHT || !hasTracks;
   const isToolbarInHeader = isShort && width >= HEADER_TOOLBAR_MIN_WIDTH;
   const header = useMemo(
-    () => <CompositionHeader position={position} onOpenSheet={setSheet} />,
-    [position],
+    () => <CompositionHeader position={position} onOpenSheet={openSheet} />,
+    [position, openSheet],
   );
   const toolbar = <Toolbar transport={transport} isInHeader={isToolbarInHeader} />;
 
@@ -52,10 +60,10 @@ export function ComposeScreen(): ReactElement {
           key={openCount}
           header={isHeaderFixed ? null : header}
           position={position}
-          onOpenSheet={setSheet}
+          onOpenSheet={openSheet}
         />
       ) : (
-        <EmptyComposition onOpenSheet={setSheet} />
+        <EmptyComposition onOpenSheet={openSheet} />
       )}
       <KeypadDock />
       {!isToolbarInHeader && toolbar}

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { colors, CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import { selectComposition, selectIsEdited } from '../../modules/composition/compositionSlice';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import type { OpenSheet } from './composeSheet';
@@ -29,7 +30,7 @@ interface Props {
 function CompositionTitle({ onOpenSheet }: Props): ReactElement {
   const name = useAppSelector(state => selectComposition(state).name);
   const shape = useAppSelector(selectCycleShape);
-  const isEdited = useAppSelector(selectIsEdited);
+  const isEdited = useDeferredSelector(selectIsEdited);
   const cycleText = useNeedsShortLabels() ? shape.name : `${shape.name} · ${shape.beats} beats`;
 
   return (

@@ -92,6 +92,7 @@ const EditTools = memo(function Tools() {
         label={hasShortLabels ? 'Dice' : 'Random'}
         description="Randomizes all tracks"
         disabled={!hasTracks}
+        isSlow
         onPress={() => dispatch(randomizeTracks(Math.random))}
       />
       <UndoButton />
