@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { colors, CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from './theme';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
 
-interface Props extends Pick<TouchableProps, 'isSlow' | 'onPress'> {
+interface Props {
   /** The name of the screen that it returns to. */
   destination: string;
+  onPress: () => void;
 }
 
-export function BackButton({ destination, ...props }: Props): ReactElement {
+export function BackButton({ destination, onPress }: Props): ReactElement {
   return (
-    <Touchable label={`Back to ${destination}`} style={styles.button} {...props}>
+    <Touchable label={`Back to ${destination}`} isSlow onPress={onPress} style={styles.button}>
       <ChevronLeft size={22} color={colors.text} />
       <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
         {destination}

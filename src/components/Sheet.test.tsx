@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControls } from '../../test/pressControls';
 import { renderInApp } from '../../test/renderInApp';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -7,7 +8,7 @@ test('asks to close when its close button is pressed', async () => {
   const onClose = jest.fn();
   await renderInApp(<Sheet title="Export" onClose={onClose} />);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressControls('Close');
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -113,7 +113,13 @@ function SheetFrame({ title, subtitle, onClose, footer, children }: Props): Reac
                   </Text>
                 )}
               </View>
-              <IconButton icon={X} label="Close" color={colors.secondaryText} onPress={onClose} />
+              <IconButton
+                isSlow
+                icon={X}
+                label="Close"
+                color={colors.secondaryText}
+                onPress={onClose}
+              />
             </View>
           </GestureDetector>
           {!isLarge && <View style={styles.handle} />}

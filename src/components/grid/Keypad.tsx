@@ -81,7 +81,14 @@ export function Keypad(props: Props): ReactElement {
         {caption}
         {isSingleRow && keys}
         {isMelodic(track.instrument) && octaveControl}
-        <Button variant="plain" size="small" label="Done" onPress={onDone} style={styles.done} />
+        <Button
+          isSlow
+          variant="plain"
+          size="small"
+          label="Done"
+          onPress={onDone}
+          style={styles.done}
+        />
       </View>
       {!isSingleRow && keys}
     </View>

@@ -30,6 +30,7 @@ interface Props {
   articulation?: Articulation;
   /** Sets a Pélog bonang out for barang instead of bem. */
   isBarang?: boolean;
+  isEdgeToEdge?: boolean;
   /** Called after the sound has started, with the clock at the strike. Also for a silent key. */
   onStrike?: (key: Key, clock: PlaybackClock) => void;
   /** Lights the keys of a part that is being practised. */
@@ -38,7 +39,7 @@ interface Props {
 
 /** A playable instrument in the current tuning. It loads its own samples. */
 export const InstrumentView = memo(function PlayableInstrument(props: Props) {
-  const { instrument, width, height, articulation, isBarang, onStrike, cue } = props;
+  const { instrument, width, height, articulation, isBarang, isEdgeToEdge, onStrike, cue } = props;
   const { playSample } = useServices().audioEngine;
   const playWhenLoaded = useSamplePlayer();
   const dispatch = useAppDispatch();
@@ -52,8 +53,8 @@ export const InstrumentView = memo(function PlayableInstrument(props: Props) {
   useEffect(loadSamples, [loadSamples]);
 
   const layout = useMemo(
-    () => layOutKeys({ instrument, tuning, articulation, isBarang, width, height }),
-    [instrument, tuning, articulation, isBarang, width, height],
+    () => layOutKeys({ instrument, tuning, articulation, isBarang, isEdgeToEdge, width, height }),
+    [instrument, tuning, articulation, isBarang, isEdgeToEdge, width, height],
   );
   const keyBounds = useMemo(() => layout.keys.map(key => key.bounds), [layout]);
   const sampleIds = useMemo(() => layout.keys.map(key => key.sample?.id ?? null), [layout]);

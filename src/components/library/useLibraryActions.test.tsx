@@ -4,12 +4,12 @@ import { createNotatedTrack, createPiece } from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakeServices';
 import { isWrite } from '../../../test/fakeStorage';
 import { createStorage } from '../../../test/libraryApp';
+import { pressControls } from '../../../test/pressControls';
 import { renderInApp } from '../../../test/renderInApp';
 import { SHORT_SHAPE } from '../../../test/storedLibrary';
 import { createCycle } from '../../modules/cycle/cycleShape';
 import { parseLarasFile } from '../../modules/library/larasFile';
 import { settingsChanged } from '../../modules/settings/settingsSlice';
-import { waitForPaint } from '../../utils/waitForPaint';
 import { useLibraryActions, type LibraryActions } from './useLibraryActions';
 
 const SKETCH = createPiece([createNotatedTrack()], { name: 'Sketch' });
@@ -41,14 +41,9 @@ async function renderWithUnsavedWork() {
   };
 }
 
-async function pressButton(name: string) {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
-  await act(waitForPaint);
-}
-
 async function submitName(name: string) {
   await fireEventAsync.changeText(screen.getByLabelText('Name'), name);
-  await pressButton('Save');
+  await pressControls('Save');
 }
 
 function flushByLeavingForeground() {
@@ -60,7 +55,7 @@ describe('replacing unsaved work', () => {
   test('Cancel keeps it', async () => {
     const app = await renderWithUnsavedWork();
     const onResult = await app.startAction(actions => actions.openComposition(OTHER));
-    await pressButton('Cancel');
+    await pressControls('Cancel');
 
     expect(onResult).toHaveBeenCalledWith(false);
     expect(app.getOpenName()).toBe('Sketch');
@@ -69,7 +64,7 @@ describe('replacing unsaved work', () => {
   test('Discard replaces it and saves nothing', async () => {
     const app = await renderWithUnsavedWork();
     await app.startAction(actions => actions.openComposition(OTHER));
-    await pressButton('Discard');
+    await pressControls('Discard');
 
     expect(app.getOpenName()).toBe('Other');
     expect(app.getSavedNames()).toEqual([]);
@@ -78,7 +73,7 @@ describe('replacing unsaved work', () => {
   test('Save asks for a name, then replaces it', async () => {
     const app = await renderWithUnsavedWork();
     await app.startAction(actions => actions.openComposition(OTHER));
-    await pressButton('Save');
+    await pressControls('Save');
     await submitName(' Dawn ');
 
     expect(app.getOpenName()).toBe('Other');
@@ -89,7 +84,7 @@ describe('replacing unsaved work', () => {
     const app = await renderWithUnsavedWork();
     app.storage.shouldFail = isWrite;
     const onResult = await app.startAction(actions => actions.openComposition(OTHER));
-    await pressButton('Save');
+    await pressControls('Save');
     await submitName('Dawn');
 
     expect(onResult).toHaveBeenCalledWith(false);
@@ -112,7 +107,7 @@ test('Retry completes a failed save under the typed name', async () => {
   await app.startAction(actions => actions.saveOpenComposition());
   await submitName('Dawn');
   app.storage.shouldFail = () => false;
-  await pressButton('Retry');
+  await pressControls('Retry');
 
   expect(app.getSavedNames()).toEqual(['Dawn']);
   expect(screen.queryByText(/could not be/)).toBeNull();
@@ -131,11 +126,11 @@ test('a failed autosave shows a notice until Retry succeeds', async () => {
   app.storage.shouldFail = isWrite;
   await act(async () => app.store.dispatch(settingsChanged({ tuning: 'slendro' })));
   await flushByLeavingForeground();
-  await pressButton('Retry');
+  await pressControls('Retry');
   expect(screen.getByText(/could not be stored/)).toBeOnTheScreen();
 
   app.storage.shouldFail = () => false;
-  await pressButton('Retry');
+  await pressControls('Retry');
   expect(screen.queryByText(/could not be stored/)).toBeNull();
 });
 

@@ -6,6 +6,7 @@ import { findEnteredKey, findTouchedKey, layOutKeys } from './keyLayout';
 import { getCenter } from './rect';
 
 const PHONE = { width: 358, height: 250 };
+const SMALL_PHONE = { width: 320, height: 150, isEdgeToEdge: true };
 const TABLET = { width: 1100, height: 260 };
 const SIZES = [{ width: 288, height: 144 }, PHONE, { width: 470, height: 420 }, TABLET];
 
@@ -34,12 +35,20 @@ describe.each(INSTRUMENT_IDS)('%s', instrument => {
   });
 
   test.each(TUNINGS)('has %s keys at least 32 points wide on a phone', tuning => {
-    const { keys } = layOutKeys({ instrument, tuning, width: 358, height: 180 });
+    const keys = [SMALL_PHONE, { width: 358, height: 180 }].flatMap(
+      size => layOutKeys({ instrument, tuning, ...size }).keys,
+    );
 
     const widths = keys.filter(key => key.sample).map(key => key.bounds.width);
 
     expect(Math.min(...widths)).toBeGreaterThanOrEqual(32);
   });
+});
+
+test('gives each bonang kettle 44 points on a small phone', () => {
+  const { keys } = layOutKeys({ instrument: 'bonangBarung', tuning: 'pelog', ...SMALL_PHONE });
+
+  expect(Math.min(...keys.map(key => key.bounds.width))).toBeGreaterThanOrEqual(44);
 });
 
 test('puts the Pélog bonang in bem order', () => {

@@ -46,18 +46,23 @@ interface LayoutOptions {
   readonly articulation?: Articulation;
   /** Sets a Pélog bonang out for barang instead of bem. */
   readonly isBarang?: boolean;
+  /** Lets the keys cover the sides of the frame, so that they stay wide enough to strike. */
+  readonly isEdgeToEdge?: boolean;
   readonly width: number;
   readonly height: number;
 }
 
 export function layOutKeys(options: LayoutOptions): KeyLayout {
-  const { instrument, tuning, articulation, isBarang, width, height } = options;
+  const { instrument, tuning, articulation, isBarang, isEdgeToEdge, width, height } = options;
   const pelogOrder = isBarang ? 'barang' : 'bem';
   const construction = BOXED_KETTLES.includes(instrument)
     ? 'kenong'
     : INSTRUMENTS[instrument].family;
   const frameHeight = clamp(Math.min(height * 0.1, width * 0.065), 16, 34);
-  const area = insetRect({ x: 0, y: 0, width, height }, clamp(width * 0.034, 9, 30), frameHeight);
+  // A bar has a gap beside it, but a rack or a barrel needs room for its outline.
+  const minInset = LAYOUT_FUNCTIONS[construction] === layOutBars ? 0 : 4;
+  const sideInset = isEdgeToEdge ? minInset : clamp(width * 0.034, 9, 30);
+  const area = insetRect({ x: 0, y: 0, width, height }, sideInset, frameHeight);
   const stands = LAYOUT_FUNCTIONS[construction](
     getKeys(instrument, tuning, articulation),
     area,

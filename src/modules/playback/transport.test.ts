@@ -40,6 +40,17 @@ test('loads an instrument that is added during playback', async () => {
   expect(engine.loadedInstruments).toContain('gambang');
 });
 
+test('reports no loading when the instruments are loaded already', async () => {
+  const { store, transport, getStatus } = createTransport();
+  await transport.start('play', selectSchedule);
+  const statuses = new Set();
+  store.subscribe(() => statuses.add(getStatus('compose')));
+
+  await transport.start('compose', selectSchedule);
+
+  expect([...statuses]).toEqual(['stopped', 'playing']);
+});
+
 test('stops one source when another starts', async () => {
   const { transport, getStatus } = createTransport();
   await transport.start('compose', selectSchedule);

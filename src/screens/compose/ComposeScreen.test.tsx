@@ -154,6 +154,14 @@ test('a screen reader opens a row too dense for digits into cells', async () => 
   expect(screen.getByLabelText('Gambang step 1, 1')).toBeSelected();
 });
 
+test('opening a composition loads its instruments before Play is pressed', async () => {
+  const { audioEngine } = await renderCompose();
+
+  expect([...audioEngine.loadedInstruments]).toEqual(
+    expect.arrayContaining(['saron', 'gambang', 'gongAgeng']),
+  );
+});
+
 describe('during playback', () => {
   test('an edit reaches the engine without a restart', async () => {
     const { audioEngine } = await renderCompose();

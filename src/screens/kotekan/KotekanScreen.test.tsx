@@ -1,14 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { pressControls } from '../../../test/pressControls';
 import { renderInApp } from '../../../test/renderInApp';
 import { getSample } from '../../modules/instruments/samples';
+import { settingsChanged } from '../../modules/settings/settingsSlice';
 import { KotekanScreen } from './KotekanScreen';
-
-async function pressControls(...labels: (string | RegExp)[]) {
-  for (const label of labels) {
-    await fireEventAsync.press(screen.getByLabelText(label));
-  }
-}
 
 test('entering a note sounds it and selects the next step', async () => {
   const { services } = await renderInApp(<KotekanScreen />);
@@ -23,6 +19,18 @@ test('entering a note sounds it and selects the next step', async () => {
   });
   expect(screen.getByLabelText('Cell step 4, 7')).not.toBeChecked();
   expect(screen.getByLabelText('Cell step 1, 1')).toBeChecked();
+});
+
+test('a step sounds in a tuning that has not rendered yet', async () => {
+  const { services, store } = await renderInApp(<KotekanScreen />);
+  const playSample = jest.spyOn(services.audioEngine, 'playSample');
+
+  await act(async () => {
+    store.dispatch(settingsChanged({ tuning: 'slendro' }));
+    fireEvent.press(screen.getByLabelText('Cell step 4, 5'));
+  });
+
+  expect(getSample(playSample.mock.calls[0][0]).tuning).toBe('slendro');
 });
 
 test('a long press clears a step', async () => {

@@ -51,9 +51,7 @@ export function PasteNotationScreen(): ReactElement {
   const asideList = !isEmpty && reading.asides.length > 0 && <AsideList asides={reading.asides} />;
   return (
     <Screen
-      title={
-        <BackButton isSlow destination="Library" onPress={() => navigation.popTo('LibraryHome')} />
-      }
+      title={<BackButton destination="Library" onPress={() => navigation.popTo('LibraryHome')} />}
     >
       <ScrollView
         automaticallyAdjustKeyboardInsets

@@ -23,9 +23,7 @@ export function PieceScreen({ route, navigation }: Props): ReactElement {
   }
   return (
     <Screen
-      title={
-        <BackButton isSlow destination="Library" onPress={() => navigation.popTo('LibraryHome')} />
-      }
+      title={<BackButton destination="Library" onPress={() => navigation.popTo('LibraryHome')} />}
     >
       <Deferred>
         <PiecePage

@@ -21,6 +21,7 @@ export function ArticleCard({ article, overline, style }: Props): ReactElement {
   return (
     <Touchable
       label={`${overline ? `${overline}: ` : ''}${article.title}, ${article.summary}`}
+      isSlow
       onPress={() => openArticle(article.id)}
       style={[styles.card, style]}
     >

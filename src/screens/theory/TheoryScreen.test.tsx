@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { pressControls } from '../../../test/pressControls';
 import { renderInApp } from '../../../test/renderInApp';
 import { TheoryScreen } from './TheoryScreen';
 
@@ -12,12 +13,6 @@ jest.mock('@react-navigation/native', () => ({
 
 beforeEach(() => jest.mocked(useIsFocused).mockReturnValue(true));
 afterEach(() => jest.restoreAllMocks());
-
-async function pressControls(...labels: (string | RegExp)[]) {
-  for (const label of labels) {
-    await fireEventAsync.press(screen.getByLabelText(label));
-  }
-}
 
 test('a name in the text plays its instrument', async () => {
   const { services } = await renderInApp(<TheoryScreen />);

@@ -37,6 +37,7 @@ export function TheorySidebar({ onCollapse }: { onCollapse: () => void }): React
           icon={PanelRightClose}
           label="Hide Theory"
           color={colors.secondaryText}
+          isSlow
           onPress={collapseSidebar}
         />
       </View>
