@@ -2,7 +2,7 @@ import catalog from './catalog.json';
 import { ARTICULATIONS, INSTRUMENTS, type Articulation, type InstrumentId } from './instruments';
 import { getKendhangStroke } from './kendhang';
 import { compareNotes, describeNote, type Note } from './note';
-import type { Tuning } from './tuning';
+import { TUNINGS, type Tuning } from './tuning';
 
 /** One recorded stroke. */
 export interface Sample extends Note {
@@ -29,15 +29,6 @@ export function getSample(sampleId: string): Sample {
   return sample;
 }
 
-/** Returns the recorded articulations of an instrument. */
-export function getArticulations(instrument: InstrumentId): Articulation[] {
-  return ARTICULATIONS.filter(articulation =>
-    SAMPLES.some(
-      sample => sample.instrument === instrument && sample.articulation === articulation,
-    ),
-  );
-}
-
 const sampleListCache = new Map<string, readonly Sample[]>();
 
 /** Returns the notes that an instrument has in a tuning, from low to high. */
@@ -58,6 +49,13 @@ export function getInstrumentSamples(
     sampleListCache.set(cacheKey, samples);
   }
   return samples;
+}
+
+/** Returns the recorded articulations of an instrument. */
+export function getArticulations(instrument: InstrumentId): Articulation[] {
+  return ARTICULATIONS.filter(articulation =>
+    TUNINGS.some(tuning => getInstrumentSamples(instrument, tuning, articulation).length > 0),
+  );
 }
 
 /**

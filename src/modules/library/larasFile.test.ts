@@ -38,6 +38,7 @@ test.each([
   ['CRLF line endings', TEXT.replaceAll('\n', '\r\n')],
   ['no indentation', editFile(() => {})],
   ['an unknown field', editFile(json => (json.comment = 'From class'))],
+  ['a stroke that its instrument lacks', TEXT.replace('"open"', '"soft"')],
   ['steps spaced by hand', TEXT.replace('". 6 . 5 ', '" . 6 . 5   ')],
 ])('reads a file with %s', (_, text) => {
   expect(parseLarasFile(text)).toEqual(RECORD);

@@ -15,7 +15,8 @@ import {
   type Cycle,
   type CycleShape,
 } from '../cycle/cycleShape';
-import { ARTICULATIONS, INSTRUMENT_IDS } from '../instruments/instruments';
+import { ARTICULATIONS, INSTRUMENT_IDS, INSTRUMENTS } from '../instruments/instruments';
+import { getArticulations } from '../instruments/samples';
 import { TUNINGS } from '../instruments/tuning';
 import type { Settings } from '../settings/settingsSlice';
 import { MAX_STORED_OCTAVE_OFFSET, stepsCodec } from './stepsCodec';
@@ -61,19 +62,28 @@ const cycleShapeSchema: z.ZodType<CycleShape> = z
   .refine(hasOrderedMarkers, 'markers must be in beat order and within the cycle')
   .refine(hasGong, 'a cycle needs a gong');
 
-const trackSchema: z.ZodType<Track> = z.object({
-  id: idSchema,
-  instrument: z.enum(INSTRUMENT_IDS),
-  subdivision: z.literal(SUBDIVISIONS),
-  volume: z.number().min(0).max(1),
-  muted: z.boolean(),
-  solo: z.boolean(),
-  octave: z.int().min(-MAX_STORED_OCTAVE_OFFSET).max(MAX_STORED_OCTAVE_OFFSET),
-  pan: z.number().min(-1).max(1),
-  articulation: z.enum(ARTICULATIONS),
-  octaveDoubling: z.boolean(),
-  steps: stepsCodec,
-});
+/** A file edited by hand can name a stroke that was not recorded on its instrument. */
+function ensureRecordedArticulation(track: Track): Track {
+  return getArticulations(track.instrument).includes(track.articulation)
+    ? track
+    : { ...track, articulation: INSTRUMENTS[track.instrument].defaultArticulation };
+}
+
+const trackSchema: z.ZodType<Track> = z
+  .object({
+    id: idSchema,
+    instrument: z.enum(INSTRUMENT_IDS),
+    subdivision: z.literal(SUBDIVISIONS),
+    volume: z.number().min(0).max(1),
+    muted: z.boolean(),
+    solo: z.boolean(),
+    octave: z.int().min(-MAX_STORED_OCTAVE_OFFSET).max(MAX_STORED_OCTAVE_OFFSET),
+    pan: z.number().min(-1).max(1),
+    articulation: z.enum(ARTICULATIONS),
+    octaveDoubling: z.boolean(),
+    steps: stepsCodec,
+  })
+  .overwrite(ensureRecordedArticulation);
 
 function hasUniqueIds(tracks: readonly Track[]): boolean {
   return new Set(tracks.map(track => track.id)).size === tracks.length;

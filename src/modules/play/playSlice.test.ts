@@ -15,9 +15,19 @@ function reduceActions(...actions) {
 }
 
 test('returns to the default stroke with another instrument', () => {
-  const state = reduceActions(articulationSelected('soft'), instrumentSelected('kethuk'));
+  const state = reduceActions(
+    instrumentSelected('kempul'),
+    articulationSelected('soft'),
+    instrumentSelected('kethuk'),
+  );
 
   expect(state.play.articulation).toBe('muted');
+});
+
+test('ignores a stroke that the instrument lacks', () => {
+  const state = reduceActions(instrumentSelected('kenong'), articulationSelected('soft'));
+
+  expect(state.play.articulation).toBe('open');
 });
 
 test('discards edits when a shape is selected', () => {

@@ -3,6 +3,7 @@ import { areCyclesEqual, type Cycle, type CycleShape } from '../cycle/cycleShape
 import type { WithCycleShapes } from '../cycle/cycleShapesSlice';
 import { findCycleShape, LANCARAN } from '../cycle/forms';
 import { INSTRUMENTS, type Articulation, type InstrumentId } from '../instruments/instruments';
+import { getArticulations } from '../instruments/samples';
 import { compileCycleSchedule } from '../playback/compileSchedule';
 import type { Schedule } from '../playback/schedule';
 import { selectTempoDefault, selectTuning, type WithSettings } from '../settings/settingsSlice';
@@ -34,8 +35,11 @@ export const playSlice = createSlice({
       state.instrument = action.payload;
       state.articulation = INSTRUMENTS[action.payload].defaultArticulation;
     },
+    /** Ignores one that the instrument lacks: the previous instrument's can still be on screen. */
     articulationSelected(state, action: PayloadAction<Articulation>) {
-      state.articulation = action.payload;
+      if (getArticulations(state.instrument).includes(action.payload)) {
+        state.articulation = action.payload;
+      }
     },
     /** Also discards any edits. */
     playShapeSelected(state, action: PayloadAction<CycleShape>) {
