@@ -53,8 +53,8 @@ function getContourPaths({
 }
 
 /**
- * Steps too narrow for digits, as marks placed by pitch. It is one drawing and one screen-reader
- * stop for up to 256 steps: selecting any of them opens the track into full cells.
+ * Steps too narrow or too many for digits, as marks placed by pitch. It is one drawing and one
+ * screen-reader stop for up to 256 steps: selecting any of them opens the track into full cells.
  */
 export function StepContour(props: Props): ReactElement {
   const { layout, steps, instrument, trackName, isAudible, onActivate } = props;

@@ -20,6 +20,8 @@ import { StepDots } from './StepDots';
 const LONG_PRESS_MS = 450;
 const MAX_TAP_DISTANCE = 10;
 const MIN_SYMBOL_WIDTH = 7;
+/** A Ladrang at 4x. A longer gongan would mount hundreds of views for each track. */
+const MAX_UNSELECTED_CELL_COUNT = 128;
 const PLAYHEAD_COLOR = 'rgba(255, 228, 168, 0.3)';
 
 interface Point {
@@ -82,12 +84,15 @@ export function StepGrid(props: Props): ReactElement {
   const silentDegrees = getSilentDegrees(track, props.tuning);
   const steps = track.steps.slice(firstIndex, firstIndex + layout.cellCount);
   const { instrument } = track;
+  const isContour =
+    layout.cellWidth < MIN_SYMBOL_WIDTH ||
+    (selectedStepIndex === null && layout.cellCount > MAX_UNSELECTED_CELL_COUNT);
   const drawingProps = { layout, steps, instrument, silentDegrees, isAudible: props.isAudible };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={{ height: layout.height }}>
-        {layout.cellWidth < MIN_SYMBOL_WIDTH ? (
+        {isContour ? (
           <StepContour
             {...drawingProps}
             trackName={props.trackName}

@@ -82,7 +82,7 @@ describe('rendering', () => {
 
   test('an edit of 12 tracks at 4x over 64 beats renders two cells', async () => {
     await renderCompose(createLargeComposition(1));
-    await runAccessibilityAction('Saron step 1, 1');
+    await runAccessibilityAction('Saron steps, 256 notes');
     getStepSymbol.mockClear();
 
     await pressControl('Enter 6');
