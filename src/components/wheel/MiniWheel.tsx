@@ -6,9 +6,6 @@ import { Playhead } from './Playhead';
 import { WheelFace } from './WheelFace';
 import { getWheelGeometry } from './wheelGeometry';
 
-/** About one point at the tip of a header's wheel. */
-const STEP_ANGLE = 3;
-
 interface Props {
   cycle: Cycle;
   size: number;
@@ -27,7 +24,7 @@ export const MiniWheel = memo(function MiniWheelView({ cycle, size, position }: 
           beatCount={cycle.beats}
           size={size}
           radius={ringRadius}
-          stepAngle={STEP_ANGLE}
+          stepLength={1}
         />
       )}
     </View>

@@ -9,6 +9,8 @@ import { getPlayheadAngle, getWheelPoint } from './wheelGeometry';
 
 const TRAIL_ANGLE = 56;
 const TRAIL_SECTOR_COUNT = 16;
+/** One pixel of a tablet's screen, in points. */
+const PIXEL_LENGTH = 0.5;
 
 interface Props {
   position: PlaybackPosition;
@@ -16,8 +18,8 @@ interface Props {
   size: number;
   /** How far the playhead reaches from the centre. */
   radius: number;
-  /** Turns in steps of this many degrees, so that the frames between them draw nothing. */
-  stepAngle?: number;
+  /** The tip moves in steps of this many points, so that the frames between them draw nothing. */
+  stepLength?: number;
 }
 
 /** A line that sweeps the wheel, with a fading trail behind it. */
@@ -26,15 +28,15 @@ export const Playhead = memo(function PlayheadView({
   beatCount,
   size,
   radius,
-  stepAngle,
+  stepLength = PIXEL_LENGTH,
 }: Props) {
+  const stepAngle = (stepLength / radius) * (180 / Math.PI);
   const sweepAngle = useDerivedValue(() => {
     const beats = position.get();
     if (beats === null) {
       return null;
     }
-    const angle = getPlayheadAngle(beats, beatCount);
-    return stepAngle ? Math.round(angle / stepAngle) * stepAngle : angle;
+    return Math.round(getPlayheadAngle(beats, beatCount) / stepAngle) * stepAngle;
   });
   const sweepStyle = useAnimatedStyle(() => {
     const angle = sweepAngle.get();
