@@ -5,6 +5,7 @@ import { editComposition, selectComposition } from '../composition/compositionSl
 import { selectCycleShape } from '../composition/selectCycleShape';
 import { areCyclesEqual, type Cycle, type CycleShape } from '../cycle/cycleShape';
 import type { AudioEngine } from '../playback/audioEngine';
+import { encodeSchedule } from '../playback/encodeSchedule';
 import { loadInstruments, type WithPlayback } from '../playback/playbackSlice';
 import { getScheduleInstruments } from '../playback/schedule';
 import { settingsChanged } from '../settings/settingsSlice';
@@ -14,7 +15,10 @@ import { draftCycleChanged, gonganChosen, type WithEditor } from './editorSlice'
 /** Compiles the open composition and loads its instruments, so that Play sounds at once. */
 export function preparePlayback(): Thunk<WithEditor & WithPlayback, { audioEngine: AudioEngine }> {
   return (dispatch, getState) => {
-    void dispatch(loadInstruments(getScheduleInstruments(selectEditorSchedule(getState()))));
+    const schedule = selectEditorSchedule(getState());
+    // This fills the cache of encoded tracks.
+    encodeSchedule(schedule);
+    void dispatch(loadInstruments(getScheduleInstruments(schedule)));
   };
 }
 
