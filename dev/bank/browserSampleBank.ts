@@ -4,8 +4,12 @@ import { BANK_STATUS_FILE_NAME, type SampleBank, type SampleBankStatus } from '.
 import { STAND_IN_BANK } from './standInTones';
 
 async function fetchAsset(assetPath: string): Promise<Response> {
-  // With the default Accept header, Vite answers a missing file with index.html.
-  const response = await fetch(`/${assetPath}`, { headers: { Accept: 'application/*' } });
+  const response = await fetch(`/${assetPath}`, {
+    // With the default Accept header, Vite answers a missing file with index.html.
+    headers: { Accept: 'application/*' },
+    // Chromium fails overlapping requests for a file that is too large for its cache.
+    cache: 'no-store',
+  });
   if (!response.ok) {
     throw new Error(`Cannot load ${assetPath}: HTTP status ${response.status}`);
   }
