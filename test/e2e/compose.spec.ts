@@ -224,6 +224,8 @@ test.describe('closing a reshaped cycle', () => {
     await pressButton(page, 'Change cycle');
     await pressButton(page, 'Increase beat count');
     await pressButton(page, 'Close');
+    // The sheet has its own Save shape, until the prompt covers it.
+    await expect(page.getByRole('dialog', { name: 'Cycle', exact: true })).toHaveCount(0);
   });
 
   test('with Discard leaves the composition as it was', async ({ page }) => {

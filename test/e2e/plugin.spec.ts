@@ -103,6 +103,7 @@ test('a muted track is silent', async ({ page }) => {
 test('a MIDI key plays the saron in the instance’s tuning', async ({ page }) => {
   await openInPlugin(page, STUDY);
   await chooseOption(page, 'Sléndro');
+  await expect(page.getByRole('radio', { name: 'Sléndro' })).toBeChecked();
 
   const { frames, sampleRate } = await recordAudio(page, 1, () => pressButton(page, 'D5'));
 

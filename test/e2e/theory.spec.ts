@@ -71,6 +71,7 @@ test.describe('on a tablet', () => {
 
     await openArticle(page, 'Java and Bali');
     await pressButton(page, 'Hide Theory');
+    await getButton(page, 'Show Theory').waitFor();
 
     await expect(getButton(page, 'Stop kotekan')).toBeVisible();
   });
