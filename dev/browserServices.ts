@@ -20,8 +20,8 @@ const documentPicker: DocumentPicker = {
       input.type = 'file';
       input.oncancel = () => resolve(null);
       input.onchange = () => {
-        const file = input.files![0];
-        resolve({ name: file.name, byteCount: file.size, readText: () => file.text() });
+        const file = input.files!.item(0);
+        resolve(file && { name: file.name, byteCount: file.size, readText: () => file.text() });
       };
       input.click();
     }),
