@@ -1,6 +1,6 @@
 import { createRange } from '../../utils/arrays';
 import { INSTRUMENTS, type InstrumentId } from '../instruments/instruments';
-import { getArticulations } from '../instruments/samples';
+import { hasArticulation } from '../instruments/samples';
 import type { Step, Subdivision, Track } from './track';
 
 // Each edit returns `track` itself when it changes nothing, so that it adds no undo entry.
@@ -59,7 +59,7 @@ export function changeInstrument(track: Track, instrument: InstrumentId): Track 
   const next = INSTRUMENTS[instrument];
   const keepsArticulation =
     track.articulation !== previous.defaultArticulation &&
-    getArticulations(instrument).includes(track.articulation);
+    hasArticulation(instrument, track.articulation);
   return {
     ...track,
     instrument,

@@ -51,11 +51,13 @@ export function getInstrumentSamples(
   return samples;
 }
 
+export function hasArticulation(instrument: InstrumentId, articulation: Articulation): boolean {
+  return TUNINGS.some(tuning => getInstrumentSamples(instrument, tuning, articulation).length > 0);
+}
+
 /** Returns the recorded articulations of an instrument. */
 export function getArticulations(instrument: InstrumentId): Articulation[] {
-  return ARTICULATIONS.filter(articulation =>
-    TUNINGS.some(tuning => getInstrumentSamples(instrument, tuning, articulation).length > 0),
-  );
+  return ARTICULATIONS.filter(articulation => hasArticulation(instrument, articulation));
 }
 
 /**

@@ -16,7 +16,7 @@ import {
   type CycleShape,
 } from '../cycle/cycleShape';
 import { ARTICULATIONS, INSTRUMENT_IDS, INSTRUMENTS } from '../instruments/instruments';
-import { getArticulations } from '../instruments/samples';
+import { hasArticulation } from '../instruments/samples';
 import { TUNINGS } from '../instruments/tuning';
 import type { Settings } from '../settings/settingsSlice';
 import { MAX_STORED_OCTAVE_OFFSET, stepsCodec } from './stepsCodec';
@@ -64,7 +64,7 @@ const cycleShapeSchema: z.ZodType<CycleShape> = z
 
 /** A file edited by hand can name a stroke that was not recorded on its instrument. */
 function ensureRecordedArticulation(track: Track): Track {
-  return getArticulations(track.instrument).includes(track.articulation)
+  return hasArticulation(track.instrument, track.articulation)
     ? track
     : { ...track, articulation: INSTRUMENTS[track.instrument].defaultArticulation };
 }

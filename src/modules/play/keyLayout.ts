@@ -60,7 +60,7 @@ export function layOutKeys(options: LayoutOptions): KeyLayout {
     : INSTRUMENTS[instrument].family;
   const frameHeight = clamp(Math.min(height * 0.1, width * 0.065), 16, 34);
   // A bar has a gap beside it, but a rack or a barrel needs room for its outline.
-  const minInset = LAYOUT_FUNCTIONS[construction] === layOutBars ? 0 : 4;
+  const minInset = hasBars({ construction }) ? 0 : 4;
   const sideInset = isEdgeToEdge ? minInset : clamp(width * 0.034, 9, 30);
   const area = insetRect({ x: 0, y: 0, width, height }, sideInset, frameHeight);
   const stands = LAYOUT_FUNCTIONS[construction](
@@ -72,7 +72,7 @@ export function layOutKeys(options: LayoutOptions): KeyLayout {
   return { instrument, construction, width, height, frameHeight, stands, keys };
 }
 
-export function hasBars({ construction }: KeyLayout): boolean {
+export function hasBars({ construction }: Pick<KeyLayout, 'construction'>): boolean {
   return LAYOUT_FUNCTIONS[construction] === layOutBars;
 }
 

@@ -3,7 +3,7 @@ import { areCyclesEqual, type Cycle, type CycleShape } from '../cycle/cycleShape
 import type { WithCycleShapes } from '../cycle/cycleShapesSlice';
 import { findCycleShape, LANCARAN } from '../cycle/forms';
 import { INSTRUMENTS, type Articulation, type InstrumentId } from '../instruments/instruments';
-import { getArticulations } from '../instruments/samples';
+import { hasArticulation } from '../instruments/samples';
 import { compileCycleSchedule } from '../playback/compileSchedule';
 import type { Schedule } from '../playback/schedule';
 import { selectTempoDefault, selectTuning, type WithSettings } from '../settings/settingsSlice';
@@ -37,7 +37,7 @@ export const playSlice = createSlice({
     },
     /** Ignores one that the instrument lacks: the previous instrument's can still be on screen. */
     articulationSelected(state, action: PayloadAction<Articulation>) {
-      if (getArticulations(state.instrument).includes(action.payload)) {
+      if (hasArticulation(state.instrument, action.payload)) {
         state.articulation = action.payload;
       }
     },

@@ -51,12 +51,19 @@ export function selectLoadStatus(
   return state.playback.loadStatuses[instrument];
 }
 
+export function selectUnloadedInstruments(
+  state: WithPlayback,
+  instruments: readonly InstrumentId[],
+): InstrumentId[] {
+  return instruments.filter(id => selectLoadStatus(state, id) !== 'loaded');
+}
+
 /** Loads the instruments that are not loaded yet. Resolves with whether all are now loaded. */
 export function loadInstruments(
   requested: readonly InstrumentId[],
 ): Thunk<WithPlayback, { audioEngine: AudioEngine }, Promise<boolean>> {
   return async (dispatch, getState, { audioEngine }) => {
-    const instruments = requested.filter(id => selectLoadStatus(getState(), id) !== 'loaded');
+    const instruments = selectUnloadedInstruments(getState(), requested);
     if (instruments.length === 0) {
       return true;
     }

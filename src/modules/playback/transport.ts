@@ -3,6 +3,7 @@ import type { AudioEngine } from './audioEngine';
 import {
   loadInstruments,
   selectLoadStatus,
+  selectUnloadedInstruments,
   transportChanged,
   type WithPlayback,
 } from './playbackSlice';
@@ -56,7 +57,7 @@ export class Transport<State extends WithPlayback> {
 
     const state = this.store.getState();
     const instruments = getScheduleInstruments(selectSchedule(state));
-    if (instruments.some(id => selectLoadStatus(state, id) !== 'loaded')) {
+    if (selectUnloadedInstruments(state, instruments).length > 0) {
       this.store.dispatch(transportChanged({ sourceId, status: 'loading' }));
     }
     const isLoaded = await this.store.dispatch(loadInstruments(instruments));
