@@ -41,6 +41,7 @@ export function PanelHeader({ isCompact, position, onChooseComposition }: Props)
       <IconButton
         icon={Dices}
         label="Randomize all"
+        isSlow
         disabled={!hasTracks}
         onPress={() => dispatch(randomizeTracks(Math.random))}
       />

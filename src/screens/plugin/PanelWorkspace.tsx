@@ -1,15 +1,16 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../components/theme';
+import { SelectionKeypad } from '../../components/tracks/SelectionKeypad';
 import { CycleWheel } from '../../components/wheel/CycleWheel';
 import { LayoutProvider, useLayout } from '../../context/LayoutProvider';
-import { usePanelSelector } from '../../context/PanelContext';
+import { usePanelSelector, usePanelServices } from '../../context/PanelContext';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
+import type { Sample } from '../../modules/instruments/samples';
 import { clamp } from '../../utils/math';
 import { InstanceOptions } from './InstanceOptions';
 import { HEADER_HEIGHT, PanelHeader } from './PanelHeader';
-import { PanelKeypad } from './PanelKeypad';
 import { PanelTracks } from './PanelTracks';
 import { SyncSwitch } from './SyncSwitch';
 import { useInstancePosition } from './useInstancePosition';
@@ -40,6 +41,11 @@ function Sidebar({ position }: { position: PlaybackPosition }): ReactElement {
 export function PanelWorkspace(props: { onChooseComposition: () => void }): ReactElement {
   const { width, height } = useLayout();
   const position = useInstancePosition();
+  const { instance } = usePanelServices();
+  const playSample = useCallback(
+    (sample: Sample, gain: number) => instance.playSample(sample.id, gain),
+    [instance],
+  );
   const hasSidebar = width >= SIDEBAR_MIN_PANEL_WIDTH;
 
   return (
@@ -53,7 +59,7 @@ export function PanelWorkspace(props: { onChooseComposition: () => void }): Reac
             height={height - HEADER_HEIGHT}
           >
             <PanelTracks hasSyncRow={!hasSidebar} position={position} />
-            <PanelKeypad />
+            <SelectionKeypad playSample={playSample} />
           </LayoutProvider>
         </View>
       </View>
