@@ -4,7 +4,8 @@ import { WasmCore } from './wasmCore';
 import { WasmEngine } from './wasmEngine';
 import { ENGINE_PROCESSOR_NAME, type ClockReport, type EngineCommand } from './workletMessages';
 
-const REPORT_INTERVAL_SECONDS = 0.025;
+/** The page extrapolates between reports, so only a command or the end needs one sooner. */
+const REPORT_INTERVAL_SECONDS = 0.25;
 
 class EngineProcessor extends AudioWorkletProcessor {
   private readonly core: WasmCore;
@@ -21,10 +22,7 @@ class EngineProcessor extends AudioWorkletProcessor {
 
   process(_inputs: Float32Array[][], [[left, right]]: Float32Array[][]): boolean {
     this.engine.renderFrames(left, right);
-    if (currentTime >= this.nextReportSeconds) {
-      this.nextReportSeconds = currentTime + REPORT_INTERVAL_SECONDS;
-      this.reportClock(currentTime + left.length / sampleRate);
-    }
+    this.reportClock(currentTime + left.length / sampleRate);
     return true;
   }
 
@@ -35,12 +33,16 @@ class EngineProcessor extends AudioWorkletProcessor {
       contextSeconds,
       hasFinished: this.engine.takePlaybackFinished(),
     };
-    if (report.clock.isPlaying || report.hasFinished) {
+    // The clock stays at 0 until the first frame has passed the output latency.
+    const isDue = report.clock.elapsedBeats > 0 && contextSeconds >= this.nextReportSeconds;
+    if (isDue || report.hasFinished) {
+      this.nextReportSeconds = contextSeconds + REPORT_INTERVAL_SECONDS;
       this.port.postMessage(report);
     }
   }
 
   private applyCommand(command: EngineCommand): void {
+    this.nextReportSeconds = 0;
     switch (command.type) {
       case 'addInstrument':
         try {

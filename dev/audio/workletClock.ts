@@ -42,8 +42,7 @@ export class WorkletClock {
     if (!schedule) {
       return STOPPED_CLOCK;
     }
-    // The core reports 0 until the first frame has passed the output latency.
-    if (!report || report.clock.elapsedBeats === 0) {
+    if (!report) {
       return { isPlaying: true, positionBeats: schedule.startBeat, elapsedBeats: 0 };
     }
     const secondsSinceReport = Math.max(0, contextSeconds - report.contextSeconds);
