@@ -1,14 +1,12 @@
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
-import { createRange } from '../../utils/arrays';
 import { colors } from '../theme';
 import { getPlayheadAngle, getWheelPoint } from './wheelGeometry';
 
 const TRAIL_ANGLE = 56;
-const TRAIL_SECTOR_COUNT = 16;
 /** One pixel of a tablet's screen, in points. */
 const PIXEL_LENGTH = 0.5;
 
@@ -30,6 +28,7 @@ export const Playhead = memo(function PlayheadView({
   radius,
   stepLength = PIXEL_LENGTH,
 }: Props) {
+  const id = useId();
   const stepAngle = (stepLength / radius) * (180 / Math.PI);
   const sweepAngle = useDerivedValue(() => {
     const beats = position.get();
@@ -45,22 +44,31 @@ export const Playhead = memo(function PlayheadView({
 
   const center = size / 2;
   const tipY = center - radius;
+  const trailEnd = getWheelPoint(size, radius, -TRAIL_ANGLE);
+  const trailDepth = center - trailEnd.x;
+  const peak = getWheelPoint(size, trailDepth, 90 - TRAIL_ANGLE);
   return (
     <Animated.View aria-hidden style={[styles.playhead, sweepStyle]}>
       <Svg width={size} height={size}>
-        {/* SVG has no conic gradient, so the trail is a stack of faint sectors. */}
-        {createRange(TRAIL_SECTOR_COUNT).map(index => {
-          const angle = -TRAIL_ANGLE * ((index + 1) / TRAIL_SECTOR_COUNT) ** 1.5;
-          const { x, y } = getWheelPoint(size, radius, angle);
-          return (
-            <Path
-              key={index}
-              d={`M${center} ${center}V${tipY}A${radius} ${radius} 0 0 0 ${x} ${y}Z`}
-              fill={colors.accent}
-              fillOpacity={0.022}
-            />
-          );
-        })}
+        {/* SVG has no conic gradient. This one rises at a right angle to the trail's far edge. */}
+        <Defs>
+          <LinearGradient
+            id={id}
+            gradientUnits="userSpaceOnUse"
+            x1={center}
+            y1={center}
+            x2={peak.x}
+            y2={peak.y}
+          >
+            <Stop offset={0} stopColor={colors.accent} stopOpacity={0} />
+            <Stop offset={0.5} stopColor={colors.accent} stopOpacity={0.12} />
+            <Stop offset={1} stopColor={colors.accent} stopOpacity={0.36} />
+          </LinearGradient>
+        </Defs>
+        <Path
+          d={`M${center} ${center}V${tipY}A${radius} ${radius} 0 0 0 ${trailEnd.x} ${trailEnd.y}Z`}
+          fill={`url(#${id})`}
+        />
         <Line
           x1={center}
           y1={center}
