@@ -3,7 +3,13 @@ import { measureLevelAt, measurePeak } from '../audio/measureLevel';
 import { recordAudio, type Recording } from './audioRecorder';
 import { chooseOption, expect, openTab, pressButton, test } from './fixtures';
 import { submitName } from './steps/library';
-import { getButton, getButtonCenter, openCycleEditor, openTouchScreen } from './steps/play';
+import {
+  getButton,
+  getButtonCenter,
+  openCycleEditor,
+  openTouchScreen,
+  readSoundingBeat,
+} from './steps/play';
 
 const SILENCE_PEAK = 0.0005;
 /** A struck degree is at least this share of the loudest. */
@@ -128,7 +134,7 @@ test('Reset restores the form', async ({ page }) => {
 test('the running cycle sounds, and the wheel counts its beats', async ({ page }) => {
   await pressButton(page, 'Play cycle');
 
-  await expect(page.getByRole('group', { name: 'Cycle wheel' })).toHaveText(/^[2-9]of 16$/);
+  await expect.poll(() => readSoundingBeat(page)).toMatch(/^[2-9]$/);
   expect(measurePeak((await recordAudio(page, 1.5)).frames)).toBeGreaterThan(0.02);
 });
 

@@ -2,57 +2,15 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient } from 'react-native-svg';
-import { usePlaybackStep, type PlaybackPosition } from '../../context/usePlaybackPosition';
+import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { clamp } from '../../utils/math';
 import { renderGradientStops } from '../renderGradientStops';
-import { Text } from '../Text';
 import { colors, gradients } from '../theme';
 import { Touchable } from '../Touchable';
-import { getSoundingBeat, type WheelGeometry } from './wheelGeometry';
+import { BeatCountReadout, LiveBeatReadout } from './BeatReadout';
+import type { WheelGeometry } from './wheelGeometry';
 
-const MIN_CAPTION_RADIUS = 24;
 const MIN_ICON_RADIUS = 38;
-
-interface ReadoutProps {
-  geometry: WheelGeometry;
-  /** The sounding step. null while stopped. */
-  stepIndex: number | null;
-}
-
-function BeatReadout({ geometry, stepIndex }: ReadoutProps): ReactElement {
-  const { beatCount, hubRadius } = geometry;
-  const fontSize = clamp(hubRadius * 0.62, 15, 56);
-  const captionSize = clamp(hubRadius * 0.25, 10, 16);
-  const playingCaption = stepIndex !== null && stepIndex < 0 ? 'lead-in' : `of ${beatCount}`;
-  return (
-    <>
-      <Text
-        variant="title"
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.12 }}
-      >
-        {stepIndex === null ? beatCount : getSoundingBeat(stepIndex, beatCount)}
-      </Text>
-      {hubRadius >= MIN_CAPTION_RADIUS && (
-        <Text
-          variant="control"
-          color={colors.secondaryText}
-          allowFontScaling={false}
-          style={{ fontSize: captionSize, lineHeight: captionSize * 1.2 }}
-        >
-          {stepIndex === null ? 'beats' : playingCaption}
-        </Text>
-      )}
-    </>
-  );
-}
-
-function LiveBeatReadout(props: {
-  geometry: WheelGeometry;
-  position: PlaybackPosition;
-}): ReactElement {
-  return <BeatReadout geometry={props.geometry} stepIndex={usePlaybackStep(props.position)} />;
-}
 
 function HubDisc({ radius }: { radius: number }): ReactElement {
   const id = useId();
@@ -110,7 +68,7 @@ export function WheelHub({ geometry, position, onPress }: Props): ReactElement {
         {position ? (
           <LiveBeatReadout geometry={geometry} position={position} />
         ) : (
-          <BeatReadout geometry={geometry} stepIndex={null} />
+          <BeatCountReadout geometry={geometry} />
         )}
       </View>
     </View>

@@ -30,3 +30,14 @@ export async function openCycleEditor(page: Page) {
   await page.getByRole('button', { name: /^Edit cycle/ }).click();
   await page.getByRole('dialog', { name: 'Shape the cycle' }).waitFor();
 }
+
+/** Returns the number that shows in the running wheel's centre, where the others are clipped. */
+export async function readSoundingBeat(page: Page) {
+  const caption = page.getByRole('group', { name: 'Cycle wheel' }).getByText(/^of \d+$/);
+  return caption.evaluate(({ previousElementSibling: clip }) => {
+    const { top } = clip!.getBoundingClientRect();
+    return [...clip!.firstElementChild!.children].find(
+      number => Math.abs(number.getBoundingClientRect().top - top) < 1,
+    )?.textContent;
+  });
+}
