@@ -1,4 +1,4 @@
-import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { createNotatedTrack, createPiece } from '../test/factories';
 import { FakeSharedContainer } from '../test/fakeSharedContainer';
 import { LANCARAN } from './modules/cycle/forms';
@@ -7,6 +7,7 @@ import { writeMirrorIndex } from './modules/plugin/mirrorFiles';
 import { serializeDocument } from './modules/plugin/panelDocument';
 import { DEFAULT_INSTANCE_SETTINGS, INITIAL_STATUS } from './modules/plugin/pluginSlice';
 import { PluginApp } from './PluginApp';
+import { waitForPaint } from './utils/waitForPaint';
 
 const composition = createPiece([createNotatedTrack()], { name: 'Soré' });
 
@@ -34,7 +35,10 @@ async function renderPanel(instance = createInstance(), container = new FakeShar
 }
 
 function pressButton(name: string | RegExp) {
-  return fireEventAsync.press(screen.getAllByRole('button', { name })[0]);
+  return act(async () => {
+    fireEvent.press(screen.getAllByRole('button', { name })[0]);
+    await waitForPaint();
+  });
 }
 
 test('Retry sends the patch again after an instrument failed to load', async () => {
