@@ -1,36 +1,25 @@
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  useLongPressGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { getSilentDegrees } from '../../modules/composition/silentNotes';
 import type { Track } from '../../modules/composition/track';
 import type { Tuning } from '../../modules/instruments/tuning';
-import { findCellIndex, type GridLayout } from './gridLayout';
+import type { GridLayout } from './gridLayout';
 import { getNoteState } from './noteAppearance';
 import { Playhead } from './Playhead';
 import { StepCell } from './StepCell';
 import { StepContour } from './StepContour';
 import { StepDots } from './StepDots';
+import { useCellGesture } from './useCellGesture';
 
-const LONG_PRESS_MS = 450;
-const MAX_TAP_DISTANCE = 10;
 const MIN_SYMBOL_WIDTH = 7;
 /** A Ladrang at 4x. A longer gongan would mount hundreds of views for each track. */
 const MAX_UNSELECTED_CELL_COUNT = 128;
 const PLAYHEAD_COLOR = 'rgba(255, 228, 168, 0.3)';
 
-interface Point {
-  readonly x: number;
-  readonly y: number;
-}
-
 /** Step indices are into `track.steps`. Memoize `layout` and the callbacks to reuse the cells. */
-interface Props {
+export interface StepGridProps {
   track: Track;
   trackName: string;
   layout: GridLayout;
@@ -44,7 +33,7 @@ interface Props {
 }
 
 /** One gongan of one track. A tap selects a step and a long press clears it. */
-export function StepGrid(props: Props): ReactElement {
+export function StepGrid(props: StepGridProps): ReactElement {
   const { track, layout, gonganIndex, selectedStepIndex, onStepPress, onStepClear } = props;
   const firstIndex = gonganIndex * layout.cellCount;
   const selectedCellIndex = selectedStepIndex === null ? null : selectedStepIndex - firstIndex;
@@ -62,24 +51,7 @@ export function StepGrid(props: Props): ReactElement {
     (cellIndex: number) => onStepClear(firstIndexRef.current + cellIndex),
     [onStepClear],
   );
-
-  const createHandler = (action: (cellIndex: number) => void) => (point: Point) => {
-    const cellIndex = findCellIndex(layout, point.x, point.y);
-    if (cellIndex !== null) {
-      action(cellIndex);
-    }
-  };
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDistance: MAX_TAP_DISTANCE,
-    onActivate: createHandler(pressCell),
-  });
-  const longPress = useLongPressGesture({
-    runOnJS: true,
-    minDuration: LONG_PRESS_MS,
-    onActivate: createHandler(clearCell),
-  });
-  const gesture = useCompetingGestures(tap, longPress);
+  const gesture = useCellGesture(layout, pressCell, clearCell);
 
   const silentDegrees = getSilentDegrees(track, props.tuning);
   const steps = track.steps.slice(firstIndex, firstIndex + layout.cellCount);

@@ -16,11 +16,12 @@ export function GonganPicker({ position }: { position: PlaybackPosition }): Reac
   const isFollowing = useAppSelector(selectIsFollowingPlayback);
   const soundingIndex = usePlaybackStep(position, shape.beats);
 
+  const followedIndex = isFollowing ? soundingIndex : null;
   useEffect(() => {
-    if (isFollowing && soundingIndex !== null) {
-      dispatch(gonganFollowed(soundingIndex));
+    if (followedIndex !== null) {
+      dispatch(gonganFollowed(followedIndex));
     }
-  }, [dispatch, isFollowing, soundingIndex]);
+  }, [dispatch, followedIndex]);
 
   const showGongan = useCallback(
     (index: number, isSounding: boolean) => {
@@ -35,7 +36,7 @@ export function GonganPicker({ position }: { position: PlaybackPosition }): Reac
   return (
     <GonganChips
       gonganCount={gonganCount}
-      shownIndex={gonganIndex}
+      shownIndex={followedIndex ?? gonganIndex}
       soundingIndex={soundingIndex}
       onPress={showGongan}
     />

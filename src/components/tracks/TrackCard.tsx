@@ -2,12 +2,14 @@ import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch } from '../../context/store';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import type { Track } from '../../modules/composition/track';
+import { selectGonganIndex } from '../../modules/editor/editorSelectors';
 import { clearStep, moveCursor } from '../../modules/editor/stepThunks';
 import type { Tuning } from '../../modules/instruments/tuning';
 import { Deferred } from '../Deferred';
-import { StepGrid } from '../grid/StepGrid';
+import { StepGrid, type StepGridProps } from '../grid/StepGrid';
 import { colors, getInstrumentColor, radii } from '../theme';
 import { SelectionRing } from './SelectionRing';
 import {
@@ -27,12 +29,17 @@ interface Props {
   track: Track;
   name: string;
   beatCount: number;
-  gonganIndex: number;
   tuning: Tuning;
   isAudible: boolean;
   selectedStepIndex: number | null;
   position: PlaybackPosition;
   renderHeader: RenderTrackHeader;
+}
+
+/** Subscribes by itself, so that turning to another gongan renders neither the list nor the card. */
+function ShownGonganGrid(props: Omit<StepGridProps, 'gonganIndex'>): ReactElement {
+  const gonganIndex = useDeferredSelector(selectGonganIndex);
+  return <StepGrid {...props} gonganIndex={gonganIndex} />;
 }
 
 export const TrackCard = memo(function Card(props: Props): ReactElement {
@@ -67,11 +74,10 @@ export const TrackCard = memo(function Card(props: Props): ReactElement {
       {renderHeader(track, name)}
       <View style={{ height: layout.height }}>
         <Deferred>
-          <StepGrid
+          <ShownGonganGrid
             track={track}
             trackName={name}
             layout={layout}
-            gonganIndex={props.gonganIndex}
             tuning={props.tuning}
             isAudible={props.isAudible}
             selectedStepIndex={selectedStepIndex}

@@ -5,11 +5,7 @@ import { useDeferredSelector } from '../../context/useDeferredSelector';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import { getAudibleTracks, getTrackName, type Track } from '../../modules/composition/track';
-import {
-  selectGonganIndex,
-  selectSelection,
-  selectTracks,
-} from '../../modules/editor/editorSelectors';
+import { selectSelection, selectTracks } from '../../modules/editor/editorSelectors';
 import { selectTuning } from '../../modules/settings/settingsSlice';
 import { Deferred } from '../Deferred';
 import { getCellOrigin } from '../grid/gridLayout';
@@ -35,7 +31,6 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
   const tracks = useDeferredSelector(selectTracks);
   const selection = useDeferredSelector(selectSelection);
   const { beats } = useDeferredSelector(selectCycleShape);
-  const gonganIndex = useDeferredSelector(selectGonganIndex);
   const tuning = useDeferredSelector(selectTuning);
   const [headerHeight, setHeaderHeight] = useState(0);
 
@@ -79,7 +74,6 @@ export function TrackList({ header, footer, position, renderTrackHeader }: Props
             track={track}
             name={getTrackName(tracks, track)}
             beatCount={beats}
-            gonganIndex={gonganIndex}
             tuning={tuning}
             isAudible={audibleTracks.includes(track)}
             selectedStepIndex={track === selection?.track ? selection.stepIndex : null}
