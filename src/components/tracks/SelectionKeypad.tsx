@@ -3,7 +3,11 @@ import { useAppSelector, useAppStore } from '../../context/store';
 import { useDeferredSelector } from '../../context/useDeferredSelector';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
 import { getStepSamples, getTrackName, type Step } from '../../modules/composition/track';
-import { selectSelection, selectTracks } from '../../modules/editor/editorSelectors';
+import {
+  selectSelection,
+  selectTracks,
+  type Selection,
+} from '../../modules/editor/editorSelectors';
 import { selectionCleared } from '../../modules/editor/editorSlice';
 import { enterStep } from '../../modules/editor/stepThunks';
 import type { Sample } from '../../modules/instruments/samples';
@@ -15,38 +19,55 @@ interface Props {
   playSample: (sample: Sample, gain: number) => void;
 }
 
-/** The keypad of the selected step. It closes at once, and otherwise changes with `TrackList`. */
+/**
+ * Within one track, the selection changes together with `TrackList`. Another track shows at once,
+ * because the next tap needs its keys.
+ */
+function useShownSelection(): Selection | null {
+  const deferred = useDeferredSelector(selectSelection);
+  return useAppSelector(state => {
+    const current = selectSelection(state);
+    if (!current || !deferred) {
+      return null;
+    }
+    const { id, instrument } = current.track;
+    return id === deferred.track.id && instrument === deferred.track.instrument
+      ? deferred
+      : current;
+  });
+}
+
+/** Shows the keypad while a step is selected. */
 export function SelectionKeypad({ playSample }: Props): ReactElement | null {
   const { dispatch, getState } = useAppStore();
-  const hasSelection = useAppSelector(state => selectSelection(state) !== null);
-  const selection = useDeferredSelector(selectSelection);
-  const tracks = useDeferredSelector(selectTracks);
+  const selection = useShownSelection();
+  const trackName = useAppSelector(state =>
+    selection ? getTrackName(selectTracks(state), selection.track) : '',
+  );
   const cycle = useDeferredSelector(selectCycleShape);
   const tuning = useDeferredSelector(selectTuning);
 
-  const shownInstrument = selection?.track.instrument;
   const playAndEnterStep = useCallback(
     (step: Step) => {
       const track = selectSelection(getState())?.track;
-      // The keys can still be those of the previously selected track.
-      if (!track || track.instrument !== shownInstrument) {
+      if (!track) {
         return;
       }
       const samples = step ? getStepSamples(track, step, selectTuning(getState())) : [];
       samples.forEach(sample => playSample(sample, 1 / Math.sqrt(samples.length)));
       dispatch(enterStep(step));
     },
-    [dispatch, getState, playSample, shownInstrument],
+    [dispatch, getState, playSample],
   );
 
-  if (!hasSelection || !selection) {
+  if (!selection) {
     return null;
   }
   return (
     <Keypad
       key={selection.track.id}
       {...selection}
-      trackName={getTrackName(tracks, selection.track)}
+      trackName={trackName}
       cycle={cycle}
       tuning={tuning}
       onEnter={playAndEnterStep}
