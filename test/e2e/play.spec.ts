@@ -135,6 +135,7 @@ test('the running cycle sounds, and the wheel counts its beats', async ({ page }
   await pressButton(page, 'Play cycle');
 
   await expect.poll(() => readSoundingBeat(page)).toMatch(/^[2-9]$/);
+  await expect(page.getByRole('group', { name: 'Cycle wheel' })).toHaveText(/of 16$/);
   expect(measurePeak((await recordAudio(page, 1.5)).frames)).toBeGreaterThan(0.02);
 });
 
