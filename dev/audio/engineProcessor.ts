@@ -27,16 +27,20 @@ class EngineProcessor extends AudioWorkletProcessor {
   }
 
   private reportClock(contextSeconds: number): void {
-    const report: ClockReport = {
-      playbackId: this.playbackId,
-      clock: this.engine.getClock(),
-      contextSeconds,
-      hasFinished: this.engine.takePlaybackFinished(),
-    };
+    const hasFinished = this.engine.takePlaybackFinished();
+    if (!hasFinished && contextSeconds < this.nextReportSeconds) {
+      return;
+    }
+    const clock = this.engine.getClock();
     // The clock stays at 0 until the first frame has passed the output latency.
-    const isDue = report.clock.elapsedBeats > 0 && contextSeconds >= this.nextReportSeconds;
-    if (isDue || report.hasFinished) {
+    if (hasFinished || clock.elapsedBeats > 0) {
       this.nextReportSeconds = contextSeconds + REPORT_INTERVAL_SECONDS;
+      const report: ClockReport = {
+        playbackId: this.playbackId,
+        clock,
+        contextSeconds,
+        hasFinished,
+      };
       this.port.postMessage(report);
     }
   }
