@@ -8,7 +8,7 @@ export function findBalunganTrack(tracks: readonly Track[]): Track | undefined {
 }
 
 /** Returns the steps that fall on a beat. */
-export function getBeatSteps(track: Track): Step[] {
+export function getBeatSteps(track: Pick<Track, 'steps' | 'subdivision'>): Step[] {
   return track.steps.filter((_, index) => index % track.subdivision === 0);
 }
 

@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { fillRests, getBeatSteps, isNibani } from '../composition/balungan';
-import { DEFAULT_VOLUME, type Track } from '../composition/track';
+import { DEFAULT_VOLUME, type Step, type Subdivision, type Track } from '../composition/track';
 import {
   areCyclesEqual,
   STROKE_INSTRUMENTS,
@@ -26,14 +26,15 @@ export function getBaseTrackId(stroke: Stroke): string {
 export const BASE_TRACK_IDS: readonly string[] = STROKES.map(getBaseTrackId);
 
 /** Returns the degree that kenong and kempul follow on each beat. Empty without a melody. */
-function getMelodyDegrees(cycle: Cycle, balungan: Track | undefined): number[] {
-  if (!balungan) {
-    return [];
-  }
-  const degrees = (fillRests(balungan.steps) ?? [])
-    .filter((_, index) => index % balungan.subdivision === 0)
+function getMelodyDegrees(
+  cycle: Cycle,
+  steps: readonly Step[],
+  subdivision: Subdivision,
+): number[] {
+  const degrees = (fillRests(steps) ?? [])
+    .filter((_, index) => index % subdivision === 0)
     .map(note => note.degree);
-  if (!areCyclesEqual(cycle, LANCARAN) || !isNibani(getBeatSteps(balungan))) {
+  if (!areCyclesEqual(cycle, LANCARAN) || !isNibani(getBeatSteps({ steps, subdivision }))) {
     return degrees;
   }
   // In a nibani lancaran, both anticipate the last tone of the phrase.
@@ -62,8 +63,14 @@ export interface BaseOptions {
 
 // Most edits leave these arguments alone, and unchanged events need no encoding.
 const getStrokeEvents = lruMemoize(
-  (cycle: Cycle, tuning: Tuning, gonganCount: number, balungan?: Track): ScheduleEvent[][] => {
-    const degrees = getMelodyDegrees(cycle, balungan);
+  (
+    cycle: Cycle,
+    tuning: Tuning,
+    gonganCount: number,
+    melodySteps: readonly Step[] = [],
+    melodySubdivision: Subdivision = 1,
+  ): ScheduleEvent[][] => {
+    const degrees = getMelodyDegrees(cycle, melodySteps, melodySubdivision);
     // A composition names no pathet, but a sléndro melody that ends on 5 is in sanga.
     const isSanga = tuning === 'slendro' && degrees.at(-1) === 5;
 
@@ -90,7 +97,13 @@ export function compileBase(
   tuning: Tuning,
   { gonganCount = 1, balungan, isMuted = false }: BaseOptions = {},
 ): ScheduleTrack[] {
-  const strokeEvents = getStrokeEvents(cycle, tuning, gonganCount, balungan);
+  const strokeEvents = getStrokeEvents(
+    cycle,
+    tuning,
+    gonganCount,
+    balungan?.steps,
+    balungan?.subdivision,
+  );
   return STROKES.map((stroke, index) => {
     const instrument = STROKE_INSTRUMENTS[stroke];
     return {

@@ -102,6 +102,14 @@ describe('base', () => {
     expect(getDegrees(getBaseTrack(schedule, 'kenong'))).toEqual([2, 3, 1, 5]);
   });
 
+  test('reuses its events when only the volume of the melody changes', () => {
+    const track = createNotatedTrack();
+
+    const { events } = getBaseTrack(compileTracks([{ ...track, volume: 0.2 }]), 'kenong');
+
+    expect(events).toBe(getBaseTrack(compileTracks([track]), 'kenong').events);
+  });
+
   test('follows a muted melody', () => {
     const track = createNotatedTrack('slenthem', '2222 2222 2222 2222', { muted: true });
 
