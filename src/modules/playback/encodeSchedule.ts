@@ -25,13 +25,13 @@ function encodeUint32(value: number): Uint8Array {
   return Uint8Array.of(value, value >> 8, value >> 16, value >> 24);
 }
 
-export function encodeString(text: string): Uint8Array {
+function encodeString(text: string): Uint8Array {
   const bytes = textEncoder.encode(text);
   return concatenateBytes([encodeUint32(bytes.length), bytes]);
 }
 
 /** Its cache never shrinks, so use it only for the catalog's sample and instrument ids. */
-const encodeCatalogId = weakMapMemoize(encodeString);
+export const encodeCatalogId = weakMapMemoize(encodeString);
 
 function encodeEvents(events: readonly ScheduleEvent[]): Uint8Array {
   const indicesBySampleId = new Map<string, number>();

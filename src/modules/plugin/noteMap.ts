@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createRange } from '../../utils/arrays';
 import type { TrackVoice } from '../composition/trackRange';
 import { INSTRUMENTS } from '../instruments/instruments';
@@ -41,7 +42,8 @@ function assignKeys(samples: readonly Sample[]): Map<number, Sample> {
   return samplesByKey;
 }
 
-function createPitchedMap(samples: readonly Sample[]): NoteMap {
+// Every patch has a note map, and `getInstrumentSamples` returns the same array each time.
+const createPitchedMap = weakMapMemoize((samples: readonly Sample[]): NoteMap => {
   const samplesByKey = assignKeys(samples);
   const keys = [...samplesByKey.keys()];
   const pitches = samples.map(getMidiPitch);
@@ -50,7 +52,7 @@ function createPitchedMap(samples: readonly Sample[]): NoteMap {
     const distances = pitches.map(pitch => Math.abs(pitch - key));
     return samplesByKey.get(key) ?? samples[distances.indexOf(Math.min(...distances))];
   });
-}
+});
 
 /**
  * Gives each MIDI note the sample nearest in pitch, so a line keeps its shape in the set's tuning.

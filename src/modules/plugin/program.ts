@@ -8,7 +8,7 @@
 
 import { createRange } from '../../utils/arrays';
 import { concatenateBytes } from '../../utils/concatenateBytes';
-import { encodeSchedule, encodeString } from '../playback/encodeSchedule';
+import { encodeCatalogId, encodeSchedule } from '../playback/encodeSchedule';
 import type { Schedule } from '../playback/schedule';
 import { MIDI_NOTE_COUNT, type NoteMap } from './noteMap';
 
@@ -35,7 +35,7 @@ export function encodeProgram(program: Program): Uint8Array {
       Number(program.isStartLocked),
     ),
     new Uint8Array(Float32Array.of(program.noteGain, program.notePan).buffer),
-    ...createRange(MIDI_NOTE_COUNT).map(note => encodeString(program.noteMap[note]?.id ?? '')),
+    ...createRange(MIDI_NOTE_COUNT).map(note => encodeCatalogId(program.noteMap[note]?.id ?? '')),
     encodeSchedule(program.schedule),
   ]);
 }
