@@ -1,22 +1,17 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Dices from 'lucide-react-native/icons/dices';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CompositionTempo } from '../../components/CompositionTempo';
+import { HistoryButton } from '../../components/HistoryButton';
 import { PlayButton } from '../../components/PlayButton';
-import { TempoControl } from '../../components/TempoControl';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
 import { isNarrowLayout } from '../../components/tracks/trackLayout';
 import { useLayout } from '../../context/LayoutProvider';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import type { TransportControls } from '../../context/useTransport';
-import {
-  editRedone,
-  editUndone,
-  selectComposition,
-} from '../../modules/composition/compositionSlice';
-import { setTempo, toggleBaseMuted } from '../../modules/editor/compositionThunks';
+import { selectComposition } from '../../modules/composition/compositionSlice';
+import { toggleBaseMuted } from '../../modules/editor/compositionThunks';
 import { selectHasTracks } from '../../modules/editor/editorSelectors';
 import { gonganUnpinned } from '../../modules/editor/editorSlice';
 import { randomizeTracks } from '../../modules/editor/trackThunks';
@@ -26,47 +21,6 @@ import { useNeedsShortLabels } from './useNeedsShortLabels';
 interface Props {
   transport: TransportControls;
   isInHeader: boolean;
-}
-
-// These controls subscribe for themselves, so that an edit does not render the whole toolbar.
-
-const CompositionTempo = memo(function Tempo() {
-  const dispatch = useAppDispatch();
-  const tempo = useAppSelector(state => selectComposition(state).tempo);
-  return (
-    <TempoControl
-      tempo={tempo}
-      onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))}
-    />
-  );
-});
-
-function UndoButton(): ReactElement {
-  const dispatch = useAppDispatch();
-  const editLabel = useAppSelector(state => state.composition.undoEntries.at(-1)?.label);
-  return (
-    <ToolButton
-      icon={Undo2}
-      label="Undo"
-      accessibilityHint={editLabel}
-      disabled={editLabel === undefined}
-      onPress={() => dispatch(editUndone())}
-    />
-  );
-}
-
-function RedoButton(): ReactElement {
-  const dispatch = useAppDispatch();
-  const editLabel = useAppSelector(state => state.composition.redoEntries.at(-1)?.label);
-  return (
-    <ToolButton
-      icon={Redo2}
-      label="Redo"
-      accessibilityHint={editLabel}
-      disabled={editLabel === undefined}
-      onPress={() => dispatch(editRedone())}
-    />
-  );
 }
 
 const EditTools = memo(function Tools() {
@@ -95,8 +49,8 @@ const EditTools = memo(function Tools() {
         isSlow
         onPress={() => dispatch(randomizeTracks(Math.random))}
       />
-      <UndoButton />
-      <RedoButton />
+      <HistoryButton command="undo" buttonComponent={ToolButton} />
+      <HistoryButton command="redo" buttonComponent={ToolButton} />
     </View>
   );
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CompositionTempo } from '../../components/CompositionTempo';
+import { Deferred } from '../../components/Deferred';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
-import { TempoControl } from '../../components/TempoControl';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../components/theme';
 import { usePanelDispatch, usePanelSelector } from '../../context/PanelContext';
 import { selectComposition } from '../../modules/composition/compositionSlice';
-import { setTempo, toggleBaseMuted } from '../../modules/editor/compositionThunks';
+import { toggleBaseMuted } from '../../modules/editor/compositionThunks';
 import { COUNT_IN_BAR_COUNTS } from '../../modules/plugin/panelDocument';
 import { selectIsSyncEnabled } from '../../modules/plugin/pluginSelectors';
 import {
@@ -58,20 +59,27 @@ function StartLockSwitch(): ReactElement | null {
   );
 }
 
+function SyncOptions(): ReactElement | null {
+  const canSync = usePanelSelector(
+    state => selectIsSyncEnabled(state) && selectPluginStatus(state).hostState !== 'noTransport',
+  );
+  return canSync ? (
+    <Deferred>
+      <CountInControl />
+      <StartLockSwitch />
+    </Deferred>
+  ) : null;
+}
+
 /** The settings below the sync switch, for the sidebar and for a narrow panel's sheet. */
 export function InstanceOptions(): ReactElement {
   const dispatch = usePanelDispatch();
   const startsOnGong = usePanelSelector(state => selectInstanceSettings(state).startsOnGong);
   const isBaseMuted = usePanelSelector(state => selectComposition(state).baseMuted);
-  const tempo = usePanelSelector(state => selectComposition(state).tempo);
-  const canSync = usePanelSelector(
-    state => selectIsSyncEnabled(state) && selectPluginStatus(state).hostState !== 'noTransport',
-  );
 
   return (
     <>
-      {canSync && <CountInControl />}
-      {canSync && <StartLockSwitch />}
+      <SyncOptions />
       <SwitchRow
         label="Gong on the downbeat"
         description="Start on the gong before beat 1"
@@ -88,10 +96,7 @@ export function InstanceOptions(): ReactElement {
         <Text variant="control" style={styles.tempoLabel}>
           Preview tempo
         </Text>
-        <TempoControl
-          tempo={tempo}
-          onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))}
-        />
+        <CompositionTempo />
       </View>
     </>
   );

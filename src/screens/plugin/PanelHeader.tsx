@@ -1,15 +1,13 @@
 import Dices from 'lucide-react-native/icons/dices';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HistoryButton } from '../../components/HistoryButton';
 import { IconButton } from '../../components/IconButton';
 import { colors, spacing } from '../../components/theme';
 import { TuningToggle } from '../../components/TuningToggle';
 import { useLayout } from '../../context/LayoutProvider';
 import { usePanelDispatch, usePanelSelector } from '../../context/PanelContext';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
-import { editRedone, editUndone } from '../../modules/composition/compositionSlice';
 import { selectHasTracks } from '../../modules/editor/editorSelectors';
 import { randomizeTracks } from '../../modules/editor/trackThunks';
 import { CompositionButton } from './CompositionButton';
@@ -29,8 +27,6 @@ export function PanelHeader({ isCompact, position, onChooseComposition }: Props)
   const dispatch = usePanelDispatch();
   const { width } = useLayout();
   const hasTracks = usePanelSelector(selectHasTracks);
-  const undoLabel = usePanelSelector(state => state.composition.undoEntries.at(-1)?.label);
-  const redoLabel = usePanelSelector(state => state.composition.redoEntries.at(-1)?.label);
 
   return (
     <View style={[styles.header, !isCompact && styles.wideHeader]}>
@@ -45,22 +41,8 @@ export function PanelHeader({ isCompact, position, onChooseComposition }: Props)
         disabled={!hasTracks}
         onPress={() => dispatch(randomizeTracks(Math.random))}
       />
-      <IconButton
-        icon={Undo2}
-        label="Undo"
-        accessibilityHint={undoLabel}
-        disabled={undoLabel === undefined}
-        onPress={() => dispatch(editUndone())}
-      />
-      {width >= REDO_MIN_WIDTH && (
-        <IconButton
-          icon={Redo2}
-          label="Redo"
-          accessibilityHint={redoLabel}
-          disabled={redoLabel === undefined}
-          onPress={() => dispatch(editRedone())}
-        />
-      )}
+      <HistoryButton command="undo" buttonComponent={IconButton} />
+      {width >= REDO_MIN_WIDTH && <HistoryButton command="redo" buttonComponent={IconButton} />}
       {!isCompact && <TuningToggle />}
       <PreviewButton isCompact={isCompact} />
     </View>

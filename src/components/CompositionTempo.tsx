@@ -1,0 +1,17 @@
+import { memo } from 'react';
+import { useAppDispatch, useAppSelector } from '../context/store';
+import { selectComposition } from '../modules/composition/compositionSlice';
+import { setTempo } from '../modules/editor/compositionThunks';
+import { TempoControl } from './TempoControl';
+
+/** The open composition's tempo. It subscribes by itself, so that a change renders nothing else. */
+export const CompositionTempo = memo(function Tempo() {
+  const dispatch = useAppDispatch();
+  const tempo = useAppSelector(state => selectComposition(state).tempo);
+  return (
+    <TempoControl
+      tempo={tempo}
+      onChange={(next, gestureId) => dispatch(setTempo(next, gestureId))}
+    />
+  );
+});
