@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { MiniWheel } from '../../components/wheel/MiniWheel';
 import { useLayout } from '../../context/LayoutProvider';
 import { usePanelSelector } from '../../context/PanelContext';
+import { useDeferredSelector } from '../../context/useDeferredSelector';
 import type { PlaybackPosition } from '../../context/usePlaybackPosition';
 import { selectComposition, selectIsEdited } from '../../modules/composition/compositionSlice';
 import { selectCycleShape } from '../../modules/composition/selectCycleShape';
@@ -28,7 +29,7 @@ export function CompositionButton({ wheelPosition, onPress }: Props): ReactEleme
   const name = usePanelSelector(state => selectComposition(state).name);
   const shape = usePanelSelector(selectCycleShape);
   const tuning = usePanelSelector(selectTuning);
-  const isEdited = usePanelSelector(selectIsEdited);
+  const isEdited = useDeferredSelector(selectIsEdited);
   const hasDetails = useLayout().width >= DETAILS_MIN_WIDTH;
   const details = wheelPosition ? [TUNING_NAMES[tuning]] : [shape.name, `${shape.beats} beats`];
   const description = (isEdited ? [...details, 'Edited'] : details).join(' · ');

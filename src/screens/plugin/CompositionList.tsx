@@ -28,7 +28,7 @@ interface RowProps {
 
 function CompositionRow({ emblem, name, details, onPress }: RowProps): ReactElement {
   return (
-    <Touchable label={`${name}, ${details}`} onPress={onPress} style={styles.row}>
+    <Touchable label={`${name}, ${details}`} isSlow onPress={onPress} style={styles.row}>
       {emblem}
       <View style={styles.texts}>
         <Text variant="strong" numberOfLines={2}>

@@ -27,7 +27,7 @@ interface Props {
 }
 
 function renderTrackHeader(track: Track, name: string): ReactElement {
-  return <PanelTrackHeader track={track} name={name} />;
+  return <PanelTrackHeader trackId={track.id} name={name} instrument={track.instrument} />;
 }
 
 function TracksHeader({ hasSyncRow, position }: Props): ReactElement {

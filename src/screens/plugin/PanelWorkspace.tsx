@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../components/theme';
 import { SelectionKeypad } from '../../components/tracks/SelectionKeypad';
@@ -38,7 +38,7 @@ function Sidebar({ position }: { position: PlaybackPosition }): ReactElement {
 }
 
 /** The panel with a composition. A narrow one has a sheet and a small wheel for its sidebar. */
-export function PanelWorkspace(props: { onChooseComposition: () => void }): ReactElement {
+export const PanelWorkspace = memo(function Workspace(props: { onChooseComposition: () => void }) {
   const { width, height } = useLayout();
   const position = useInstancePosition();
   const { instance } = usePanelServices();
@@ -65,7 +65,7 @@ export function PanelWorkspace(props: { onChooseComposition: () => void }): Reac
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row' },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePanelSelector } from '../../context/PanelContext';
@@ -9,7 +9,7 @@ import { PanelWorkspace } from './PanelWorkspace';
 export function PluginScreen(): ReactElement {
   const content = usePanelSelector(state => state.plugin.content);
   const [isChoosing, setIsChoosing] = useState(false);
-  const openSheet = (): void => setIsChoosing(true);
+  const openSheet = useCallback(() => startTransition(() => setIsChoosing(true)), []);
 
   return (
     <SafeAreaView style={styles.screen}>
