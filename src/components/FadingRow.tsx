@@ -1,4 +1,4 @@
-import { useId, useRef, useState, type ReactElement } from 'react';
+import { memo, useId, useRef, useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   View,
@@ -20,7 +20,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-function Fade({ side, color }: { side: 'left' | 'right'; color: string }): ReactElement {
+const Fade = memo(function Edge({ side, color }: { side: 'left' | 'right'; color: string }) {
   const id = useId();
   return (
     <Svg aria-hidden width={FADE_WIDTH} height="100%" style={[styles.fade, styles[side]]}>
@@ -33,7 +33,7 @@ function Fade({ side, color }: { side: 'left' | 'right'; color: string }): React
       <Rect width="100%" height="100%" fill={`url(#${id})`} />
     </Svg>
   );
-}
+});
 
 /** A row that scrolls sideways, and fades out at each end that hides more. */
 export function FadingRow(props: Props): ReactElement {
