@@ -18,22 +18,37 @@ export function usePlaybackPosition(sourceId: string, { isVisible = true } = {})
   return useDerivedValue(() => (isPlaying && isVisible ? position.get() : null));
 }
 
+/** Copies a value from the UI thread, and renders the component whenever it changes. */
+function useRenderedValue<Value>(derivedValue: DerivedValue<Value | null>): Value | null {
+  const [value, setValue] = useState<Value | null>(null);
+  useAnimatedReaction(
+    () => derivedValue.get(),
+    (current, previous) => {
+      if (current !== previous) {
+        scheduleOnRN(setValue, current);
+      }
+    },
+  );
+  return value;
+}
+
 /**
  * Returns the index of the sounding step, counting steps of `stepBeatCount` beats. The component
  * renders once per step, so keep it small; prefer an animated style where one will do.
  */
 export function usePlaybackStep(position: PlaybackPosition, stepBeatCount = 1): number | null {
-  const [stepIndex, setStepIndex] = useState<number | null>(null);
-  useAnimatedReaction(
-    () => {
-      const beats = position.get();
-      return beats === null ? null : Math.floor(beats / stepBeatCount);
-    },
-    (current, previous) => {
-      if (current !== previous) {
-        scheduleOnRN(setStepIndex, current);
-      }
-    },
-  );
-  return stepIndex;
+  const stepIndex = useDerivedValue(() => {
+    const beats = position.get();
+    return beats === null ? null : Math.floor(beats / stepBeatCount);
+  });
+  return useRenderedValue(stepIndex);
+}
+
+/** Returns whether the position is before beat 0, or null while stopped. */
+export function useIsInLeadIn(position: PlaybackPosition): boolean | null {
+  const isInLeadIn = useDerivedValue(() => {
+    const beats = position.get();
+    return beats === null ? null : beats < 0;
+  });
+  return useRenderedValue(isInLeadIn);
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
-import { usePlaybackStep, type PlaybackPosition } from '../../context/usePlaybackPosition';
-import { MAX_COMPOSITION_BEAT_COUNT } from '../../modules/composition/composition';
+import { useIsInLeadIn, type PlaybackPosition } from '../../context/usePlaybackPosition';
 import { createRange } from '../../utils/arrays';
 import { clamp } from '../../utils/math';
 import { Text } from '../Text';
@@ -84,15 +83,14 @@ export function BeatCountReadout({ geometry }: Props): ReactElement {
 
 /** The sounding beat, or the beat count while stopped. */
 export function LiveBeatReadout({ geometry, position }: LiveProps): ReactElement {
-  // With a step this long, the index changes only when playback starts, stops or leaves its lead-in.
-  const stepIndex = usePlaybackStep(position, MAX_COMPOSITION_BEAT_COUNT);
-  if (stepIndex === null) {
+  const isInLeadIn = useIsInLeadIn(position);
+  if (isInLeadIn === null) {
     return <BeatCountReadout geometry={geometry} />;
   }
   return (
     <View aria-hidden style={styles.column}>
       <SoundingBeat geometry={geometry} position={position} />
-      <Caption geometry={geometry} text={stepIndex < 0 ? 'lead-in' : `of ${geometry.beatCount}`} />
+      <Caption geometry={geometry} text={isInLeadIn ? 'lead-in' : `of ${geometry.beatCount}`} />
     </View>
   );
 }
