@@ -1,6 +1,7 @@
-import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { createNotatedTrack, createPiece } from '../test/factories';
 import { FakeSharedContainer } from '../test/fakeSharedContainer';
+import { pressControls } from '../test/pressControls';
 import { LANCARAN } from './modules/cycle/forms';
 import { STOPPED_CLOCK } from './modules/playback/audioEngine';
 import { writeMirrorIndex } from './modules/plugin/mirrorFiles';
@@ -34,17 +35,10 @@ async function renderPanel(instance = createInstance(), container = new FakeShar
   return instance;
 }
 
-function pressButton(name: string | RegExp) {
-  return act(async () => {
-    fireEvent.press(screen.getAllByRole('button', { name })[0]);
-    await waitForPaint();
-  });
-}
-
 test('Retry sends the patch again after an instrument failed to load', async () => {
   const instance = await renderPanel(createInstance({ areInstrumentsLoaded: false }));
 
-  await pressButton('Retry');
+  await pressControls('Retry');
 
   expect(instance.setPatch).toHaveBeenCalledTimes(1);
 });
@@ -60,8 +54,7 @@ test('a composition whose file is missing is reported, and replaces nothing', as
   await writeMirrorIndex(container, [{ ...composition, name: 'Lost', trackCount: 1 }]);
   const instance = await renderPanel(createInstance(), container);
 
-  await pressButton(/^Composition: Soré,/);
-  await pressButton(/^Lost,/);
+  await pressControls(/^Composition: Soré,/, /^Lost,/);
 
   expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
   expect(instance.setPatch).not.toHaveBeenCalled();
@@ -78,7 +71,8 @@ test('an edit in one panel does not reach another instance', async () => {
     </>,
   );
 
-  await pressButton('Randomize all');
+  await fireEventAsync.press(screen.getAllByLabelText('Randomize all')[0]);
+  await act(waitForPaint);
 
   expect(instances.map(instance => instance.setPatch.mock.calls.length)).toEqual([1, 0]);
 });
