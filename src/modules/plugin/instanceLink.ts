@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { settingsChanged } from '../settings/settingsSlice';
 import { parseDocument, serializeDocument, type PanelDocument } from './panelDocument';
 import { recordOpened, type PanelStore } from './panelStore';
@@ -7,6 +8,7 @@ import {
   contentChanged,
   DEFAULT_INSTANCE_SETTINGS,
   instanceSettingsChanged,
+  selectPluginStatus,
   statusPolled,
 } from './pluginSlice';
 import { encodeProgram } from './program';
@@ -45,7 +47,10 @@ export class InstanceLink {
     if (status.restoreCount !== this.restoreCount) {
       this.restoreDocument(status);
     }
-    this.store.dispatch(statusPolled(status));
+    // Any dispatch runs the selectors of every track.
+    if (!shallowEqual(status, selectPluginStatus(this.store.getState()))) {
+      this.store.dispatch(statusPolled(status));
+    }
   }
 
   /** Also makes the processor load any instrument that it still lacks. */
