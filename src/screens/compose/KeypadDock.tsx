@@ -2,22 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { SelectionKeypad } from '../../components/tracks/SelectionKeypad';
 import { useBackButton } from '../../components/useBackButton';
-import { useAppDispatch, type AppState } from '../../context/store';
-import { useDeferredSelector } from '../../context/useDeferredSelector';
+import { useAppDispatch, useAppSelector } from '../../context/store';
 import { useSamplePlayer } from '../../context/useSamplePlayer';
 import { selectSelection } from '../../modules/editor/editorSelectors';
 import { selectionCleared } from '../../modules/editor/editorSlice';
-import type { InstrumentId } from '../../modules/instruments/instruments';
 import { loadInstruments } from '../../modules/playback/playbackSlice';
-
-function selectSelectedInstrument(state: AppState): InstrumentId | undefined {
-  return selectSelection(state)?.track.instrument;
-}
 
 /** The keypad on the app's engine. Android's Back button closes it. */
 export function KeypadDock(): ReactElement {
   const dispatch = useAppDispatch();
-  const instrument = useDeferredSelector(selectSelectedInstrument);
+  const instrument = useAppSelector(state => selectSelection(state)?.track.instrument);
   const playSample = useSamplePlayer();
   const isFocused = useIsFocused();
 
