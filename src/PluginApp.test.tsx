@@ -71,7 +71,7 @@ test('an edit in one panel does not reach another instance', async () => {
     </>,
   );
 
-  await fireEventAsync.press(screen.getAllByLabelText('Randomize all')[0]);
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Randomize all' })[0]);
   await act(waitForPaint);
 
   expect(instances.map(instance => instance.setPatch.mock.calls.length)).toEqual([1, 0]);
