@@ -4,7 +4,7 @@ import { selectComposition } from '../modules/composition/compositionSlice';
 import { setTempo } from '../modules/editor/compositionThunks';
 import { TempoControl } from './TempoControl';
 
-/** The open composition's tempo. It subscribes by itself, so that a change renders nothing else. */
+/** The open composition's tempo. It subscribes by itself, so that the bar around it does not. */
 export const CompositionTempo = memo(function Tempo() {
   const dispatch = useAppDispatch();
   const tempo = useAppSelector(state => selectComposition(state).tempo);
